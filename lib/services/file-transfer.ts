@@ -1,0 +1,11 @@
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export interface FileTransfer {
+  /** Opens the share sheet with a JSON file. */
+  shareJsonFile(fileName: string, text: string): Promise<void>;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}

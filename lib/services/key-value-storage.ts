@@ -1,0 +1,7 @@
+/** Each call is atomic for one key; nothing is atomic across keys. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
