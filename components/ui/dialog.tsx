@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, colors } from '@/constants/theme';
+
+import { Text } from './text';
+
+interface DialogProps {
+  isOpen: boolean;
+  /** Called for Android Back, and for a tap on the backdrop unless the dialog has `children`. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Scrolls when the keyboard leaves too little room. */
+  children?: ReactNode;
+  /** Buttons, pinned under the content. */
+  actions?: ReactNode;
+}
+
+export function Dialog({
+  isOpen,
+  onClose,
+  title,
+  message,
+  children,
+  actions,
+}: DialogProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        {/* A stray tap must not discard what the user typed into a form. */}
+        {!children && <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />}
+        <View
+          className="w-full max-w-[420px] shrink px-5"
+          style={{ marginTop: insets.top + 12, marginBottom: insets.bottom + 12 }}
+        >
+          <View
+            onAccessibilityEscape={onClose}
+            className="shrink gap-5 rounded-dialog border border-border bg-card p-5"
+          >
+            <ScrollView
+              className="grow-0"
+              contentContainerClassName="gap-4"
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+            >
+              <View className="gap-2">
+                <Text role="heading" variant="mainTitle" className="text-[20px] leading-[26px]">
+                  {title}
+                </Text>
+                {message ? <Text className="text-[15px] leading-[22px]">{message}</Text> : null}
+              </View>
+              {children}
+            </ScrollView>
+            {actions ? <View className="gap-2">{actions}</View> : null}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: applyOpacity(colors.inverse, 0.8),
+  },
+});

@@ -1,0 +1,106 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii } from '@/constants/theme';
+
+import { mergeClasses } from './class-names';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called for the Close button, the backdrop, a downward swipe and Android Back. */
+  onClose: () => void;
+  /** Without a title the sheet has no header, and the content supplies its own Close button. */
+  title?: string;
+  subtitle?: string;
+  children: ReactNode;
+  contentClassName?: string;
+}
+
+/** Fits its content and scrolls beyond the screen height. Text entry belongs in a Dialog. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  return isOpen ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  children,
+  contentClassName,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  function handleDismiss(): void {
+    // An unmounted modal animates out and then reports a dismissal that the owner already knows of.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + 8}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          className={mergeClasses('gap-3 px-4', contentClassName)}
+          style={{ paddingBottom: insets.bottom + 16 }}
+        >
+          {title ? (
+            <View className="flex-row items-center gap-3">
+              <View className="flex-1">
+                <Text role="heading" variant="mainTitle">
+                  {title}
+                </Text>
+                {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+              </View>
+              <IconButton icon="close" aria-label="Close" onPress={onClose} />
+            </View>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { backgroundColor: colors.card, borderRadius: radii.sheet },
+  handle: { width: 40, backgroundColor: colors.outline },
+});
