@@ -17,3 +17,9 @@ export const NO_ENTITLEMENT: Entitlement = {
   premium: false,
   lastCheckedAt: '1970-01-01T00:00:00.000Z',
 };
+
+/** A stored Entitlement stays in force until `expiresAt`, whether or not the store is reachable. */
+export function hasPremium(entitlement: Entitlement, now: Date): boolean {
+  const { premium, expiresAt } = entitlement;
+  return premium && (expiresAt === undefined || now.getTime() < Date.parse(expiresAt));
+}

@@ -1,7 +1,12 @@
+import type { AdSlot } from './ad-slot';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cue-player';
 import type { FileTransfer } from './file-transfer';
+import type { HealthSync } from './health-sync';
 import type { KeyValueStorage } from './key-value-storage';
+import type { Notifier } from './notifier';
+import type { TimePicker } from './time-picker';
 
 /** Values that the publisher supplies at build time. A feature whose URL is absent is hidden. */
 export interface AppConfig {
@@ -19,4 +24,9 @@ export interface Services {
   createId: () => string;
   cuePlayer: CuePlayer;
   fileTransfer: FileTransfer;
+  billing: Billing;
+  notifier: Notifier;
+  healthSync: HealthSync;
+  adSlot: AdSlot;
+  TimePicker: TimePicker;
 }
