@@ -10,6 +10,7 @@ export const workoutSourceSchema = z.discriminatedUnion('kind', [
     dayIndex: dayIndexSchema,
     /** Runs one round and still completes the day. */
     isShort: z.boolean().optional(),
+    omitsPremiumItems: z.boolean().optional(),
   }),
   z.object({
     kind: z.literal('routine'),
