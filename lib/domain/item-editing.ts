@@ -1,0 +1,57 @@
+import type { Exercise } from './exercise';
+import { type PlanItem, REPS_RANGE, SECONDS_RANGE } from './plan';
+
+export type AmountUnit = 'reps' | 'seconds';
+
+export interface Amount {
+  unit: AmountUnit;
+  value: number;
+}
+
+export const AMOUNT_RANGES = { reps: REPS_RANGE, seconds: SECONDS_RANGE } as const;
+
+const FALLBACK_AMOUNTS = { reps: 10, seconds: 30 } as const;
+
+export function getAmount(item: PlanItem): Amount {
+  return item.reps === undefined
+    ? { unit: 'seconds', value: item.seconds ?? FALLBACK_AMOUNTS.seconds }
+    : { unit: 'reps', value: item.reps };
+}
+
+export function getDefaultAmount(exercise: Exercise, unit: AmountUnit): Amount {
+  const catalogValue = unit === 'reps' ? exercise.defaultReps : exercise.defaultSeconds;
+  return { unit, value: catalogValue ?? FALLBACK_AMOUNTS[unit] };
+}
+
+export function replaceAmount(
+  { exerciseId, rounds }: Pick<PlanItem, 'exerciseId' | 'rounds'>,
+  { unit, value }: Amount,
+): PlanItem {
+  return { exerciseId, [unit]: value, rounds };
+}
+
+export function createDefaultItem(exercise: Exercise, rounds: number): PlanItem {
+  const amount = getDefaultAmount(exercise, exercise.mode === 'reps' ? 'reps' : 'seconds');
+  return replaceAmount({ exerciseId: exercise.id, rounds }, amount);
+}
+
+/** Returns undefined unless `text` is a whole number within the range of `unit`. */
+export function parseAmount(text: string, unit: AmountUnit): Amount | undefined {
+  if (!/^\d+$/.test(text.trim())) return undefined;
+  const value = Number(text);
+  const { min, max } = AMOUNT_RANGES[unit];
+  return value >= min && value <= max ? { unit, value } : undefined;
+}
+
+export function areItemListsEqual(left: readonly PlanItem[], right: readonly PlanItem[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(
+      (item, index) =>
+        item.exerciseId === right[index].exerciseId &&
+        item.reps === right[index].reps &&
+        item.seconds === right[index].seconds &&
+        item.rounds === right[index].rounds,
+    )
+  );
+}
