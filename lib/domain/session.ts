@@ -28,6 +28,9 @@ export const sessionSchema = z.object({
   completedItems: z.int().nonnegative(),
   totalItems: z.int().nonnegative(),
   status: z.enum(['complete', 'incomplete']),
+  incompleteReason: z.enum(['quit', 'tooFewSets']).optional(),
+  /** The number of sets planned, without warm-up and cool-down. */
+  totalSets: z.int().nonnegative().optional(),
   /** 1 is very hard and 5 is very easy. */
   feeling: z.int().min(1).max(5).optional(),
   syncedToHealth: z.boolean(),
@@ -36,3 +39,7 @@ export const sessionSchema = z.object({
 
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+
+export function sortSessions(sessions: readonly Session[]): Session[] {
+  return [...sessions].sort((left, right) => Date.parse(left.endedAt) - Date.parse(right.endedAt));
+}

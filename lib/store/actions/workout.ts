@@ -1,0 +1,113 @@
+import { EXERCISES, getExercise } from '@/lib/catalog/exercises';
+import type { Checkpoint } from '@/lib/domain/checkpoint';
+import { getExerciseHistory, indexExerciseHistories } from '@/lib/domain/loads/exercise-history';
+import { findStartingLoadKg } from '@/lib/domain/loads/progression';
+import type { PlanItem } from '@/lib/domain/plan';
+import { applySessionToPlan } from '@/lib/domain/plan-progress';
+import { sortSessions } from '@/lib/domain/session';
+import type { WorkoutSource } from '@/lib/domain/workout-source';
+import { getCalorieWeightKg } from '@/lib/domain/workout/calories';
+import { createSession } from '@/lib/domain/workout/create-session';
+import { createWorkout } from '@/lib/domain/workout/create-workout';
+import { createPlayerProgress } from '@/lib/domain/workout/player-state';
+import {
+  createSetExercise,
+  createWorkoutSets,
+  limitToOneRound,
+  type SetExercise,
+  type WorkoutSet,
+} from '@/lib/domain/workout/workout-sets';
+
+import type { StoreContext, StoreState } from '../store-context';
+
+function findSourceContent(
+  { plans, routines }: StoreState,
+  source: WorkoutSource,
+): { title: string; items: PlanItem[] } | undefined {
+  if (source.kind === 'routine') {
+    const routine = routines.find(({ id }) => id === source.routineId);
+    return routine && { title: routine.name, items: routine.items };
+  }
+  const plan = plans.find(({ id }) => id === source.planId);
+  const day = plan?.days.find(({ dayIndex }) => dayIndex === source.dayIndex);
+  return (
+    day && { title: day.title, items: source.isShort ? limitToOneRound(day.items) : day.items }
+  );
+}
+
+function prefillLoads({ sessions, settings }: StoreState, sets: WorkoutSet[]): WorkoutSet[] {
+  const dumbbellExerciseIds = sets
+    .map((set) => set.exerciseId)
+    .filter((exerciseId) => getExercise(exerciseId).dumbbellCount > 0);
+  const histories = indexExerciseHistories(sessions, dumbbellExerciseIds);
+  const loadsKg = new Map(
+    [...histories].map(([id, history]) => [
+      id,
+      findStartingLoadKg(history, settings.ownedDumbbells),
+    ]),
+  );
+  return sets.map((set) => ({ ...set, loadKg: loadsKg.get(set.exerciseId) }));
+}
+
+/** Stores nothing. Returns null when `source` no longer exists or has no item to perform. */
+export function createInitialCheckpoint(
+  context: StoreContext,
+  source: WorkoutSource,
+): Checkpoint | null {
+  const state = context.getState();
+  const content = findSourceContent(state, source);
+  const items = content?.items.filter(
+    (item) => !(source.omitsPremiumItems && getExercise(item.exerciseId).premium),
+  );
+  if (!content || !items?.length) return null;
+
+  const { settings, profile } = state;
+  const { speed, restSec, handsFreeEnabled } = settings;
+  const isPlanDay = source.kind === 'planDay';
+  const workout = createWorkout(items, { isPlanDay, exercises: EXERCISES, settings, profile });
+  const sets = prefillLoads(state, createWorkoutSets(workout, getExercise));
+  const { clock, createId } = context.services;
+  const now = clock.getNow().toISOString();
+  return {
+    sessionId: createId(),
+    source,
+    title: content.title,
+    startedAt: now,
+    savedAt: now,
+    localDate: clock.getLocalDate(),
+    progress: createPlayerProgress(sets, { speed, restSec, handsFreeEnabled }),
+  };
+}
+
+/** Prepares `item` for a mid-workout swap, with the load that it was last performed with. */
+export function createReplacement(context: StoreContext, item: PlanItem): SetExercise {
+  const { sessions, settings } = context.getState();
+  const replacement = createSetExercise(item, getExercise);
+  if (getExercise(item.exerciseId).dumbbellCount === 0) return replacement;
+  const history = getExerciseHistory(sessions, item.exerciseId);
+  return { ...replacement, loadKg: findStartingLoadKg(history, settings.ownedDumbbells) };
+}
+
+/** Turns `checkpoint` into a Session and credits the plan. A second call changes nothing. */
+export function finishWorkout(context: StoreContext, checkpoint: Checkpoint): void {
+  const { sessions, plans, weightEntries } = context.getState();
+  if (sessions.some(({ id }) => id === checkpoint.sessionId)) return;
+
+  const session = createSession(checkpoint, getCalorieWeightKg(weightEntries), getExercise);
+  // A checkpoint saved late, or a clock set backwards, can end before the latest Session.
+  const isLatest = session.endedAt >= (sessions.at(-1)?.endedAt ?? '');
+  context.update({
+    sessions: isLatest ? [...sessions, session] : sortSessions([...sessions, session]),
+    plans: plans.map((plan) => applySessionToPlan(plan, session)),
+    checkpoint: null,
+  });
+}
+
+/** A stored checkpoint of another workout first becomes a Session, so that it is never lost. */
+export function saveCheckpoint(context: StoreContext, checkpoint: Checkpoint): void {
+  const storedCheckpoint = context.getState().checkpoint;
+  if (storedCheckpoint && storedCheckpoint.sessionId !== checkpoint.sessionId) {
+    finishWorkout(context, storedCheckpoint);
+  }
+  context.update({ checkpoint });
+}
