@@ -1,4 +1,4 @@
-export type Tone = 'countdown' | 'start' | 'switchSide' | 'repetition' | 'finish';
+export type Tone = 'countdown' | 'start' | 'switchSide' | 'repetition' | 'setEnd' | 'finish';
 export type Haptic = 'selection' | 'impact' | 'success';
 
 /** Cues are best-effort: neither method throws. */
