@@ -2,7 +2,8 @@ import type { LocalDate } from '@/lib/domain/local-date';
 import type { UserData } from '@/lib/domain/user-data';
 import type { Services } from '@/lib/services/services';
 
-import type { Repository, StorageIssue } from './persistence/repository';
+import type { StorageIssue } from './persistence/generation';
+import type { Repository } from './persistence/repository';
 
 /** State that lasts for one launch and is never stored. */
 export interface RuntimeState {

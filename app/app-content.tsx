@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+
+import { type HapticKind, HapticsContext } from '@/components/ui/haptics';
+import { ToastHost } from '@/components/ui/toast';
+import { useAppStore } from '@/hooks/use-store';
+
+import { NAVIGATION_THEME } from './navigation/navigation-theme';
+import { StackNavigator } from './navigation/stack-navigator';
+
+/** The providers and the navigator, mounted once the stored data has loaded. */
+export function AppContent(): ReactElement {
+  const store = useAppStore();
+  const playHaptic = useCallback(
+    (kind: HapticKind) => {
+      if (store.getState().settings.hapticsEnabled) store.services.cuePlayer.playHaptic(kind);
+    },
+    [store],
+  );
+
+  return (
+    <HapticsContext value={playHaptic}>
+      <NavigationContainer theme={NAVIGATION_THEME}>
+        <BottomSheetModalProvider>
+          <StackNavigator />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+      <ToastHost />
+    </HapticsContext>
+  );
+}

@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { useDataLifecycle } from '@/hooks/use-data-lifecycle';
+import { useStore } from '@/hooks/use-store';
+
+import { AboutScreen } from '../screens/about-screen';
+import { DayDetailScreen } from '../screens/day-detail-screen';
+import { DayEditorScreen } from '../screens/day-editor-screen';
+import { EditProfileScreen } from '../screens/edit-profile-screen';
+import { ExerciseDetailScreen } from '../screens/exercise-detail-screen';
+import { HistoryScreen } from '../screens/history-screen';
+import { OnboardingScreen } from '../screens/onboarding-screen';
+import { PlanPreviewScreen } from '../screens/plan-preview-screen';
+import { PlanSummaryScreen } from '../screens/plan-summary-screen';
+import { PlayerScreen } from '../screens/player-screen';
+import { RoutineEditorScreen } from '../screens/routine-editor-screen';
+import { SessionCompleteScreen } from '../screens/session-complete-screen';
+import { SessionDetailScreen } from '../screens/session-detail-screen';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
+
+export function StackNavigator(): ReactElement {
+  const needsOnboarding = useStore((state) => state.needsOnboarding);
+  useDataLifecycle();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {needsOnboarding ? (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+          <Stack.Screen name="DayEditor" component={DayEditorScreen} />
+          <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
+          <Stack.Screen name="PlanSummary" component={PlanSummaryScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} options={WITHOUT_SWIPE_BACK} />
+          <Stack.Screen
+            name="SessionComplete"
+            component={SessionCompleteScreen}
+            options={WITHOUT_SWIPE_BACK}
+          />
+          <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+          <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
