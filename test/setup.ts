@@ -1,0 +1,21 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+
+import { NOW } from './builders';
+import { mockSystemEvents } from './system-events';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+// Jest has no GL context, so the coach stays on its thumbnail; Playwright covers the scene.
+jest.mock('expo-gl', () => ({ GLView: jest.requireActual('react-native').View }));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  mockSystemEvents();
+});
