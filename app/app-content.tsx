@@ -2,12 +2,14 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 
+import { PremiumProvider } from '@/components/premium/premium-provider';
 import { type HapticKind, HapticsContext } from '@/components/ui/haptics';
 import { ToastHost } from '@/components/ui/toast';
 import { useAppStore } from '@/hooks/use-store';
 
 import { NAVIGATION_THEME } from './navigation/navigation-theme';
 import { StackNavigator } from './navigation/stack-navigator';
+import { ServiceHost } from './service-host';
 
 /** The providers and the navigator, mounted once the stored data has loaded. */
 export function AppContent(): ReactElement {
@@ -22,9 +24,12 @@ export function AppContent(): ReactElement {
   return (
     <HapticsContext value={playHaptic}>
       <NavigationContainer theme={NAVIGATION_THEME}>
-        <BottomSheetModalProvider>
-          <StackNavigator />
-        </BottomSheetModalProvider>
+        <PremiumProvider>
+          <BottomSheetModalProvider>
+            <StackNavigator />
+            <ServiceHost />
+          </BottomSheetModalProvider>
+        </PremiumProvider>
       </NavigationContainer>
       <ToastHost />
     </HapticsContext>

@@ -36,7 +36,11 @@ export const settingsSchema = z.object({
   /** 0-6 with Sunday = 0. */
   reminderDays: z.array(z.int().min(0).max(6)),
   reminderTime: z.iso.time({ precision: -1 }),
+  /** Why the app turned reminders off; stored so that the explanation outlives the launch. */
+  reminderIssue: z.enum(['denied', 'failed']).optional(),
   healthSync: z.boolean(),
+  /** Why health sync was turned off or could not be turned on. */
+  healthSyncIssue: z.enum(['refused', 'notInstalled', 'unsupported', 'unreachable']).optional(),
   /** Only Sessions that ended after this instant are sent to the health platform. */
   healthSyncEnabledAt: z.iso.datetime().optional(),
 });
