@@ -1,0 +1,90 @@
+import { Line3, Vector3 } from 'three';
+
+import { MUSCLE_MASK_NAMES, type MuscleMaskName } from '@/lib/coach/character';
+
+import { createWeightField, getLeftPosition, smoothstep, type Field } from './fields';
+import type { Landmarks } from './figure';
+import type { Mesh } from './mesh';
+
+/** The hip-to-shoulder height at which the torso ellipses are specified. */
+const REFERENCE_TORSO_HEIGHT = 0.455;
+const BAND_SOFTNESS = 0.09;
+
+type Facing = 'front' | 'back' | 'all';
+
+const getArmWeight = createWeightField(/^(upperarm|lowerarm|wrist|finger)/);
+const getLegWeight = createWeightField(/^(upperleg|lowerleg)/);
+
+function getFacingLevel(facing: Facing, forwardComponent: number): number {
+  if (facing === 'all') return 1;
+  return smoothstep(-0.3, 0.4, facing === 'front' ? forwardComponent : -forwardComponent);
+}
+
+/** A band between two fractions of the bone's length, on one side of it. */
+function createLimbMask(
+  bone: Line3,
+  limbWeight: Field,
+  [start, end]: [number, number],
+  facing: Facing,
+): Field {
+  return (vertex) => {
+    const position = getLeftPosition(vertex);
+    const fraction = bone.closestPointToPointParameter(position, false);
+    const radial = position.sub(bone.at(fraction, new Vector3())).normalize();
+    const band =
+      smoothstep(start - BAND_SOFTNESS, start + BAND_SOFTNESS, fraction) *
+      smoothstep(end + BAND_SOFTNESS, end - BAND_SOFTNESS, fraction);
+    return band * getFacingLevel(facing, radial.z) * smoothstep(0.4, 0.8, limbWeight(vertex));
+  };
+}
+
+/** A soft ellipse [|x|, height above the hip, x radius, y radius] projected along z. */
+function createTorsoMask(
+  { hip, shoulder }: Landmarks,
+  ellipse: [number, number, number, number],
+  facing: Facing,
+): Field {
+  const scale = (shoulder.y - hip.y) / REFERENCE_TORSO_HEIGHT;
+  const [centerX, centerY, radiusX, radiusY] = ellipse.map((value) => value * scale);
+  return (vertex) => {
+    const { x, y, z } = getLeftPosition(vertex);
+    const distance = Math.hypot((x - centerX) / radiusX, (y - hip.y - centerY) / radiusY);
+    const forwardComponent = (z - shoulder.z) / 0.08;
+    return (
+      smoothstep(1.1, 0.65, distance) *
+      getFacingLevel(facing, forwardComponent) *
+      smoothstep(0.6, 0.2, getArmWeight(vertex))
+    );
+  };
+}
+
+function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
+  const { shoulder, elbow, wrist, hip, knee, ankle } = landmarks;
+  const upperArm = new Line3(shoulder, elbow);
+  const thigh = new Line3(hip, knee);
+  const deltoid = shoulder.clone().add(new Vector3(0.025, 0.015, 0));
+  const deltoidRadius = upperArm.distance() * 0.45;
+  return {
+    shoulders: (vertex) =>
+      smoothstep(deltoidRadius, deltoidRadius * 0.66, getLeftPosition(vertex).distanceTo(deltoid)),
+    biceps: createLimbMask(upperArm, getArmWeight, [0.4, 0.9], 'front'),
+    triceps: createLimbMask(upperArm, getArmWeight, [0.3, 0.88], 'back'),
+    forearms: createLimbMask(new Line3(elbow, wrist), getArmWeight, [0.1, 0.7], 'all'),
+    chest: createTorsoMask(landmarks, [0.085, 0.385, 0.1, 0.08], 'front'),
+    abs: createTorsoMask(landmarks, [0, 0.17, 0.08, 0.15], 'front'),
+    obliques: createTorsoMask(landmarks, [0.135, 0.16, 0.06, 0.11], 'all'),
+    back: createTorsoMask(landmarks, [0.095, 0.32, 0.115, 0.16], 'back'),
+    lowerBack: createTorsoMask(landmarks, [0, 0.14, 0.08, 0.09], 'back'),
+    glutes: createTorsoMask(landmarks, [0.09, -0.02, 0.115, 0.1], 'back'),
+    quads: createLimbMask(thigh, getLegWeight, [0.27, 0.87], 'front'),
+    hamstrings: createLimbMask(thigh, getLegWeight, [0.3, 0.88], 'back'),
+    calves: createLimbMask(new Line3(knee, ankle), getLegWeight, [0.12, 0.6], 'back'),
+  };
+}
+
+export function paintMuscleMasks(body: Mesh, landmarks: Landmarks): void {
+  const fields = createMaskFields(landmarks);
+  for (const vertex of body.vertices) {
+    vertex.masks.set(MUSCLE_MASK_NAMES.map((name) => fields[name](vertex)));
+  }
+}
