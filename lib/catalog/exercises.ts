@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import bentOverAndSeated from '@/data/exercises/bent-over-and-seated.json';
 import conditioningAndMobility from '@/data/exercises/conditioning-and-mobility.json';
 import lying from '@/data/exercises/lying.json';
@@ -7,6 +5,7 @@ import plankAndQuadruped from '@/data/exercises/plank-and-quadruped.json';
 import standingLower from '@/data/exercises/standing-lower.json';
 import standingUpper from '@/data/exercises/standing-upper.json';
 import type { Exercise } from '@/lib/domain/exercise';
+import { countDaysBetween, type LocalDate } from '@/lib/domain/local-date';
 
 const NEW_BADGE_DAY_COUNT = 30;
 
@@ -36,7 +35,6 @@ export function getExercise(exerciseId: string): Exercise {
   return exercise;
 }
 
-/** `today` is a local date in YYYY-MM-DD format. */
-export function isNewExercise(exercise: Exercise, today: string): boolean {
-  return moment.utc(today).diff(moment.utc(exercise.addedAt), 'days') < NEW_BADGE_DAY_COUNT;
+export function isNewExercise(exercise: Exercise, today: LocalDate): boolean {
+  return countDaysBetween(exercise.addedAt, today) < NEW_BADGE_DAY_COUNT;
 }

@@ -1,0 +1,58 @@
+import type { ExerciseLookup } from '../exercise';
+import type { DayTemplate, PlanItem } from '../plan';
+import { type AlternativeOptions, findAlternatives, replaceItemExercise } from './alternatives';
+import {
+  compareWorkoutOrder,
+  createExerciseLookup,
+  isPermitted,
+  isPress,
+  isPull,
+} from './exercise-traits';
+
+function replaceRestrictedItems(
+  items: readonly PlanItem[],
+  options: AlternativeOptions,
+  getExercise: ExerciseLookup,
+): PlanItem[] {
+  const workoutExerciseIds = items.map((item) => item.exerciseId);
+  const hasPull = workoutExerciseIds.map(getExercise).some(isPull);
+  const exercises = options.exercises.filter(
+    (exercise) => exercise.requiredEquipment.length === 0 && (hasPull || !isPress(exercise)),
+  );
+  const replacedItems: PlanItem[] = [];
+  for (const item of items) {
+    const exercise = getExercise(item.exerciseId);
+    if (isPermitted(exercise, options)) {
+      replacedItems.push(item);
+      continue;
+    }
+    const alternative = findAlternatives({
+      ...options,
+      exercise,
+      exercises,
+      workoutExerciseIds,
+    }).at(0);
+    if (!alternative) continue;
+    workoutExerciseIds.push(alternative.id);
+    replacedItems.push(replaceItemExercise(item, exercise, alternative));
+  }
+  return replacedItems.sort((left, right) =>
+    compareWorkoutOrder(getExercise(left.exerciseId), getExercise(right.exerciseId)),
+  );
+}
+
+/**
+ * Replaces each item that the user's limitations or exclusions rule out with its closest
+ * floor-only alternative, and removes it when there is none. Other days are returned unchanged.
+ */
+export function applyLimitations(
+  days: readonly DayTemplate[],
+  options: AlternativeOptions,
+): DayTemplate[] {
+  const getExercise = createExerciseLookup(options.exercises);
+  return days.map((day) =>
+    day.items.every((item) => isPermitted(getExercise(item.exerciseId), options))
+      ? day
+      : { ...day, items: replaceRestrictedItems(day.items, options, getExercise) },
+  );
+}
