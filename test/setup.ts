@@ -14,6 +14,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 // Jest has no GL context, so the coach stays on its thumbnail; Playwright covers the scene.
 jest.mock('expo-gl', () => ({ GLView: jest.requireActual('react-native').View }));
+jest.mock('expo-video', () => jest.requireActual('./expo-video.fake').fakeExpoVideo);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });

@@ -1,8 +1,51 @@
 import type { ReactElement } from 'react';
 
+import { ExerciseInstructions } from '@/components/exercise/exercise-instructions';
+import { ExerciseTags } from '@/components/exercise/exercise-tags';
+import { ExerciseViewer } from '@/components/exercise/exercise-viewer';
+import { LockedExerciseCard } from '@/components/exercise/locked-exercise-card';
+import { MusclesCard } from '@/components/exercise/muscles-card';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { DATABASE_LABELS, MUSCLE_GROUP_LABELS } from '@/constants/labels';
+import { usePremiumAccess } from '@/hooks/use-premium-access';
+import { getExercise } from '@/lib/catalog/exercises';
+import { isExerciseLocked } from '@/lib/domain/access';
 
-export function ExerciseDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="ExerciseDetail" />}>{null}</Screen>;
+import type { ScreenProps } from '../navigation/routes';
+
+export function ExerciseDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ExerciseDetail'>): ReactElement {
+  const exercise = getExercise(route.params.exerciseId);
+  const { isPremium, requirePremium } = usePremiumAccess();
+  const isLocked = isExerciseLocked(exercise, isPremium);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={exercise.name}
+          subtitle={`${DATABASE_LABELS[exercise.database]} · ${MUSCLE_GROUP_LABELS[exercise.muscleGroups[0]]}`}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        isLocked && (
+          <Button label="Unlock with Premium" icon="crown" onPress={() => requirePremium()} />
+        )
+      }
+    >
+      {isLocked ? (
+        <LockedExerciseCard exercise={exercise} />
+      ) : (
+        <ExerciseViewer exercise={exercise} />
+      )}
+      <ExerciseTags exercise={exercise} />
+      {!isLocked && <ExerciseInstructions exercise={exercise} />}
+      <MusclesCard exercise={exercise} />
+    </Screen>
+  );
 }

@@ -6,13 +6,13 @@ import type { CoverName } from '@/lib/catalog/cover-names';
 import { findCover } from '@/lib/catalog/media';
 import type { Gender } from '@/lib/domain/profile';
 
-type CoachCoverProps = {
+interface CoachCoverProps {
   character: Gender;
   cover: CoverName;
   contentPosition?: ImageContentPosition;
   className?: string;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** A decorative still with a transparent background, scaled to fit the box that the caller sizes. */
 export function CoachCover({

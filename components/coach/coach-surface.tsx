@@ -1,0 +1,77 @@
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
+import { Component, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Playback } from '@/lib/coach/playback';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface CoachSurfaceProps {
+  playback: Playback;
+  /** Fixed for the life of the surface, because expo-gl sizes its drawing buffer once. */
+  size: Size;
+  scale: number;
+  /** Shown until the first frame, and again if GL fails. */
+  fallback: ReactNode;
+}
+
+/** Owns one GL context and its frame loop. */
+export function CoachSurface({ playback, size, scale, fallback }: CoachSurfaceProps): ReactElement {
+  // Android replaces the context whenever it recreates the view's surface.
+  const [gl, setGl] = useState<ExpoWebGLRenderingContext>();
+  const [status, setStatus] = useState<'loading' | 'drawing' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (!gl) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+
+    function handleError(error: unknown): void {
+      console.warn('The coach scene failed; showing the thumbnail instead.', error);
+      setStatus('failed');
+    }
+
+    // three and the characters are evaluated here, which keeps them out of the launch path.
+    import('@/lib/coach/scene/frame-loop')
+      .then(({ startFrameLoop }) => {
+        if (signal.aborted) return;
+        const onFirstFrame = (): void => setStatus('drawing');
+        startFrameLoop({ gl, playback, signal, onFirstFrame, onError: handleError });
+      })
+      .catch(handleError);
+    return () => controller.abort();
+  }, [gl, playback]);
+
+  return (
+    <>
+      {status !== 'failed' && (
+        <GlErrorBoundary>
+          <GLView
+            testID="coach-surface"
+            style={[styles.surface, size, { transform: [{ scale }] }]}
+            onContextCreate={setGl}
+          />
+        </GlErrorBoundary>
+      )}
+      {status !== 'drawing' && fallback}
+    </>
+  );
+}
+
+/** GLView throws when it cannot create a context; the fallback then stays, and so does the screen. */
+class GlErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasError ? null : this.props.children;
+  }
+}
+
+const styles = StyleSheet.create({ surface: { position: 'absolute' } });
