@@ -6,7 +6,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 /** The project directories that each one may import; docs/architecture.md gives the reasons. */
 const ALLOWED_IMPORTS = {
-  'index.ts': ['app', 'lib/adapters', 'lib/services'],
+  'index.ts': ['app', 'components/ads', 'lib/adapters', 'lib/services'],
   app: [
     'components',
     'constants',

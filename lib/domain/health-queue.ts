@@ -18,3 +18,8 @@ export function getHealthInterval(session: Session): { startDate: Date; endDate:
   const endDate = new Date(session.endedAt);
   return { startDate: new Date(endDate.getTime() - session.durationSec * 1000), endDate };
 }
+
+/** Rises with each attempt, so that a retry replaces a record whose reply was lost. */
+export function getHealthRecordVersion(now: Date): number {
+  return Math.floor(now.getTime() / 1000);
+}
