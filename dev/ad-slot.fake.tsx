@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PROMOTIONS } from '@/components/ads/promotions';
 import { Text } from '@/components/ui/text';
 import { colors, radii } from '@/constants/theme';
 import type { AdPlacement, AdSlot } from '@/lib/services/ad-slot';
 
-export const AD_MODES = ['placeholder', 'slow', 'fail'] as const;
+export const AD_MODES = ['placeholder', 'promotion', 'slow', 'fail'] as const;
 
 const SLOW_DELAY_MS = 3000;
 
 export interface FakeAdSlot extends AdSlot {
+  /** `promotion` shows the bundled ads of a release, the next one at each request. */
   mode: (typeof AD_MODES)[number];
   requestedPlacements: AdPlacement[];
 }
@@ -31,6 +33,10 @@ export function createFakeAdSlot(): FakeAdSlot {
       adSlot.requestedPlacements.push(placement);
       if (mode === 'fail') throw new Error('Fake ad mode is "fail"');
       if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+      if (mode === 'promotion') {
+        const promotions = PROMOTIONS[placement];
+        return promotions[adSlot.requestedPlacements.length % promotions.length];
+      }
       return { Creative: PlaceholderBox };
     },
   };

@@ -5,6 +5,7 @@ import { App } from '@/app/app';
 
 import { createDevServices } from './create-dev-services';
 import { createDevControls, type DevControls } from './dev-controls';
+import { restoreFakeModes } from './fake-modes';
 import { DeveloperPanel } from './panel/developer-panel';
 
 interface Launch {
@@ -18,6 +19,7 @@ function DevRoot(): ReactElement | null {
   useEffect(() => {
     async function launchApp(): Promise<void> {
       const services = await createDevServices();
+      await restoreFakeModes(services);
       globalThis.pairliftDev = createDevControls(services, launchApp);
       setLaunch({ id: services.createId(), controls: globalThis.pairliftDev });
     }

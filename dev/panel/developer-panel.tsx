@@ -11,6 +11,7 @@ import { applyOpacity, colors } from '@/constants/theme';
 
 import type { DevControls } from '../dev-controls';
 import type { SampleName } from '../sample-data';
+import { FakeSwitches } from './fake-switches';
 
 const DAY_STEPS = [1, 7, 30];
 
@@ -62,6 +63,7 @@ export function DeveloperPanel({ controls }: { controls: DevControls }): ReactEl
         <View style={styles.buttons}>
           {SAMPLES.map(({ name, label }) => renderButton(label, () => controls.loadSample(name)))}
         </View>
+        <FakeSwitches controls={controls} onClose={closePanel} />
       </Dialog>
     </SafeAreaProvider>
   );
