@@ -26,7 +26,13 @@ export type StackParamList = {
   RoutineEditor: { routineId?: string; exerciseId?: string };
   History: undefined;
   SessionDetail: { sessionId: string };
+  /** Without `entryId` a new entry is added. */
+  WeightEditor: { entryId?: string };
+  WeightLog: undefined;
+  PersonalBests: undefined;
+  ExerciseProgress: { exerciseId: string };
   EditProfile: undefined;
+  Dumbbells: undefined;
   About: undefined;
 };
 

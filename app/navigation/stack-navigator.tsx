@@ -7,16 +7,21 @@ import { useStore } from '@/hooks/use-store';
 import { AboutScreen } from '../screens/about-screen';
 import { DayDetailScreen } from '../screens/day-detail-screen';
 import { DayEditorScreen } from '../screens/day-editor-screen';
+import { DumbbellsScreen } from '../screens/dumbbells-screen';
 import { EditProfileScreen } from '../screens/edit-profile-screen';
 import { ExerciseDetailScreen } from '../screens/exercise-detail-screen';
+import { ExerciseProgressScreen } from '../screens/exercise-progress-screen';
 import { HistoryScreen } from '../screens/history-screen';
 import { OnboardingScreen } from '../screens/onboarding-screen';
+import { PersonalBestsScreen } from '../screens/personal-bests-screen';
 import { PlanPreviewScreen } from '../screens/plan-preview-screen';
 import { PlanSummaryScreen } from '../screens/plan-summary-screen';
 import { PlayerScreen } from '../screens/player-screen';
 import { RoutineEditorScreen } from '../screens/routine-editor-screen';
 import { SessionCompleteScreen } from '../screens/session-complete-screen';
 import { SessionDetailScreen } from '../screens/session-detail-screen';
+import { WeightEditorScreen } from '../screens/weight-editor-screen';
+import { WeightLogScreen } from '../screens/weight-log-screen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -49,7 +54,12 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+          <Stack.Screen name="WeightEditor" component={WeightEditorScreen} />
+          <Stack.Screen name="WeightLog" component={WeightLogScreen} />
+          <Stack.Screen name="PersonalBests" component={PersonalBestsScreen} />
+          <Stack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Dumbbells" component={DumbbellsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Group>
       )}

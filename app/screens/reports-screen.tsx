@@ -1,8 +1,37 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
+import { BmiCard } from '@/components/reports/bmi-card';
+import { CalendarCard } from '@/components/reports/calendar-card';
+import { PersonalBestsCard } from '@/components/reports/personal-bests-card';
+import { StreakCard } from '@/components/reports/streak-card';
+import { TotalsRow } from '@/components/reports/totals-row';
+import { WeeklyCard } from '@/components/reports/weekly-card';
+import { WeightCard } from '@/components/reports/weight-card';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
 export function ReportsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Reports" />}>{null}</Screen>;
+  return (
+    <Screen hasTabBar header={<ScreenHeader title="Reports" />}>
+      <TotalsRow />
+      <StreakCard />
+      <CalendarCard />
+      <LowerCards />
+    </Screen>
+  );
+}
+
+/** These start below the fold, so they mount in a background render after the tab has opened. */
+function LowerCards(): ReactElement | null {
+  const hasOpened = useDeferredValue(true, false);
+  if (!hasOpened) return null;
+
+  return (
+    <>
+      <WeeklyCard />
+      <WeightCard />
+      <BmiCard />
+      <PersonalBestsCard />
+    </>
+  );
 }
