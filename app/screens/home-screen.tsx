@@ -1,8 +1,24 @@
 import type { ReactElement } from 'react';
 
+import { HomeAd } from '@/components/ads/home-ad';
+import { HomeBanner } from '@/components/home/home-banner';
+import { HomeHeader } from '@/components/home/home-header';
+import { PlanCard } from '@/components/home/plan-card';
+import { PlanDaysCard } from '@/components/home/plan-days-card';
+import { StockPlanSection } from '@/components/home/stock-plan-section';
+import { WeekStrip } from '@/components/home/week-strip';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 
 export function HomeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Home" />}>{null}</Screen>;
+  return (
+    <Screen hasTabBar header={<HomeHeader />}>
+      <WeekStrip />
+      <HomeBanner />
+      <PlanCard />
+      <PlanDaysCard />
+      <StockPlanSection />
+      {/* Last, so that an ad that arrives late or never moves nothing. */}
+      <HomeAd />
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import { type AdaptationReason, adaptPlan } from '@/lib/domain/adaptation';
 import type { Plan, PlanItem } from '@/lib/domain/plan';
 import { editDay, resetDay, setRemainingRounds } from '@/lib/domain/plan-editing';
 import { findActivePlan, skipRestDay } from '@/lib/domain/plan-progress';
@@ -29,4 +30,16 @@ export function resetPlanDay(context: StoreContext, dayIndex: number): void {
 export function applyDefaultRounds(context: StoreContext): void {
   const { defaultRounds } = context.getState().settings;
   updateActivePlan(context, (plan) => setRemainingRounds(plan, defaultRounds));
+}
+
+export function answerAdaptationOffer(
+  context: StoreContext,
+  reason: AdaptationReason,
+  isAccepted: boolean,
+): void {
+  const adaptationAnsweredAt = context.services.clock.getNow().toISOString();
+  updateActivePlan(context, (plan) => ({
+    ...(isAccepted ? adaptPlan(plan, reason) : plan),
+    adaptationAnsweredAt,
+  }));
 }
