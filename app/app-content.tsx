@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 
 import { PremiumProvider } from '@/components/premium/premium-provider';
+import { WriteErrorBanner } from '@/components/storage/write-error-banner';
 import { type HapticKind, HapticsContext } from '@/components/ui/haptics';
 import { ToastHost } from '@/components/ui/toast';
 import { useAppStore } from '@/hooks/use-store';
@@ -31,6 +32,7 @@ export function AppContent(): ReactElement {
           </BottomSheetModalProvider>
         </PremiumProvider>
       </NavigationContainer>
+      <WriteErrorBanner />
       <ToastHost />
     </HapticsContext>
   );
