@@ -22,12 +22,12 @@ export function HealthRationaleDialog(): ReactElement {
       message={`With sync on, Pairlift adds each workout and its calories to ${healthSync.platformName}. It never reads your health data, never sends it off your phone and never uses it for ads. You can turn sync off in Settings at any time.`}
       actions={
         <>
-          <Button label="Got it" size="small" onPress={() => setIsOpen(false)} />
+          <Button label="Got it" size="medium" onPress={() => setIsOpen(false)} />
           {privacyPolicyUrl ? (
             <Button
               label="Privacy Policy"
               variant="outlined"
-              size="small"
+              size="medium"
               onPress={() => reportOpenFailure(Linking.openURL(privacyPolicyUrl))}
             />
           ) : null}

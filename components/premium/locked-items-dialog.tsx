@@ -37,17 +37,16 @@ export function LockedItemsDialog({
       }
       actions={
         <>
-          <Button label="Unlock Premium" size="small" className="min-h-12" onPress={onUnlock} />
+          <Button label="Unlock Premium" size="medium" onPress={onUnlock} />
           {onStartWithout && (
             <Button
               label={`Start without ${pronoun}`}
               variant="outlined"
-              size="small"
-              className="min-h-12"
+              size="medium"
               onPress={handleStartWithout}
             />
           )}
-          <Button label="Not now" variant="text" size="small" onPress={onClose} />
+          <Button label="Not now" variant="text" size="medium" onPress={onClose} />
         </>
       }
     />
