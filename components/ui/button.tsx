@@ -20,6 +20,7 @@ const VARIANTS = {
 
 const SIZES = {
   large: { className: 'min-h-14 rounded-card px-4', textClassName: 'text-[17px]', iconSize: 22 },
+  medium: { className: 'min-h-12 rounded-input px-3', textClassName: 'text-[16px]', iconSize: 20 },
   small: { className: 'min-h-11 rounded-input px-3', textClassName: 'text-[15px]', iconSize: 18 },
 } as const;
 

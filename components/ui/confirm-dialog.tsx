@@ -32,17 +32,10 @@ export function ConfirmDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            size="small"
-            className="min-h-12"
+            size="medium"
             onPress={onConfirm}
           />
-          <Button
-            label={cancelLabel}
-            variant="outlined"
-            size="small"
-            className="min-h-12"
-            onPress={onCancel}
-          />
+          <Button label={cancelLabel} variant="outlined" size="medium" onPress={onCancel} />
         </>
       }
     />

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -13,16 +13,20 @@ interface TextFieldProps extends TextInputProps {
   /** For a field whose purpose is obvious, such as search; screen readers still get the label. */
   isLabelHidden?: boolean;
   error?: string | null;
+  /** For a field that shares one error message with its neighbours. */
+  isInvalid?: boolean;
   icon?: IconName;
   /** A unit shown after the text. */
   suffix?: string;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   icon,
   suffix,
   trailing,
@@ -45,7 +49,7 @@ export function TextField({
           'min-h-12 flex-row items-center gap-2 rounded-input border border-outline bg-raised pl-3',
           !trailing && 'pr-3',
           isFocused && 'border-accent',
-          error && 'border-error',
+          isInvalid && 'border-error',
         )}
       >
         {icon && <Icon name={icon} size={20} color={colors.secondary} />}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CoachCover } from '@/components/coach/coach-cover';
+import { mergeClasses } from '@/components/ui/class-names';
+import { Pressable } from '@/components/ui/pressable';
+import { SelectionMark } from '@/components/ui/selection-mark';
+import { Text } from '@/components/ui/text';
+import { GENDER_LABELS } from '@/constants/labels';
+import { GENDERS } from '@/lib/domain/profile';
+
+import { StepLayout, type StepProps } from './step-layout';
+
+export function GenderStep({ draft, onChange }: StepProps): ReactElement {
+  return (
+    <StepLayout title="Who’s training?" subtitle="This picks your starting plan and your coach.">
+      <View
+        role="radiogroup"
+        aria-label="Gender"
+        className="max-h-[480px] min-h-[240px] grow flex-row gap-3"
+      >
+        {GENDERS.map((gender) => {
+          const isSelected = draft.gender === gender;
+          return (
+            <Pressable
+              key={gender}
+              role="radio"
+              aria-label={GENDER_LABELS[gender]}
+              aria-checked={isSelected}
+              haptic="selection"
+              onPress={() => onChange({ ...draft, gender })}
+              className={mergeClasses(
+                'flex-1 gap-3 rounded-option border-2 p-3 pt-5',
+                isSelected ? 'border-accent bg-accent/8' : 'border-divider bg-card',
+              )}
+            >
+              <CoachCover character={gender} cover="standing" className="flex-1" />
+              <View className="flex-row items-center justify-between">
+                <Text variant="rowTitle" className="shrink">
+                  {GENDER_LABELS[gender]}
+                </Text>
+                <SelectionMark isSelected={isSelected} />
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </StepLayout>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+
+interface RegeneratePlanDialogProps {
+  currentDay: number;
+  hasAddedLimitations: boolean;
+  onChoose: (regeneratesPlan: boolean) => void;
+  onClose: () => void;
+}
+
+export function RegeneratePlanDialog({
+  currentDay,
+  hasAddedLimitations,
+  onChoose,
+  onClose,
+}: RegeneratePlanDialogProps): ReactElement {
+  const sentences = [
+    currentDay > 1 && `You’re on day ${currentDay}.`,
+    'A new plan follows your new answers and starts at day 1. Your history stays.',
+    hasAddedLimitations && 'If you keep your plan, we’ll swap out the moves you want to avoid.',
+  ];
+
+  return (
+    <Dialog
+      isOpen
+      title="Build a new plan?"
+      message={sentences.filter(Boolean).join(' ')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label="Build a new plan" size="medium" onPress={() => onChoose(true)} />
+          <Button
+            label="Keep my plan"
+            variant="outlined"
+            size="medium"
+            onPress={() => onChoose(false)}
+          />
+        </>
+      }
+    />
+  );
+}
