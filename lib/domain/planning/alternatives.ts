@@ -1,7 +1,8 @@
-import type { Exercise, Level, MovementPattern } from '../exercise';
+import type { Exercise, Level } from '../exercise';
 import { AMOUNT_RANGES, getAmount, getDefaultAmount, replaceAmount } from '../item-editing';
 import type { PlanItem } from '../plan';
 import {
+  areRelatedPatterns,
   countLevelsBelow,
   getPrimaryGroup,
   isConditioning,
@@ -10,15 +11,6 @@ import {
 } from './exercise-traits';
 
 const MAX_ALTERNATIVE_COUNT = 5;
-
-/** Patterns that train similar muscles, for when a pattern itself has no usable exercise. */
-const PATTERN_FAMILIES: readonly (readonly MovementPattern[])[] = [
-  ['squat', 'lunge', 'hipExtension'],
-  ['hinge', 'hipExtension', 'spinalExtension'],
-  ['horizontalPush', 'chestFly', 'elbowExtension'],
-  ['verticalPush', 'shoulderRaise'],
-  ['horizontalPull', 'verticalPull'],
-];
 
 export interface AlternativeOptions extends Restrictions {
   exercises: readonly Exercise[];
@@ -30,10 +22,6 @@ interface AlternativeQuery extends AlternativeOptions {
   exercise: Exercise;
   /** The exercises already in the workout, which are not offered again. */
   workoutExerciseIds: readonly string[];
-}
-
-function areRelatedPatterns(left: MovementPattern, right: MovementPattern): boolean {
-  return PATTERN_FAMILIES.some((family) => family.includes(left) && family.includes(right));
 }
 
 /** Lower is more similar. Needing furniture that `exercise` does not need outweighs the rest. */

@@ -1,22 +1,31 @@
 import type { Exercise, Level } from '../exercise';
 import type { Goal } from '../profile';
 import type { Slot } from './day-outline';
-import { countLevelsBelow, getPrimaryGroup, isCompound } from './exercise-traits';
+import {
+  areRelatedPatterns,
+  countLevelsBelow,
+  getPrimaryGroup,
+  isCompound,
+} from './exercise-traits';
 
-/** Each of the first three outweighs the sum of everything below it. */
+/** Each of the first four outweighs the sum of everything below it. */
 const WEIGHTS = {
   preferredExercise: 100_000,
-  involvement: 10_000,
-  pattern: 1_000,
+  primaryInvolvement: 10_000,
+  pattern: 2_000,
+  relatedPattern: 1_000,
+  secondaryInvolvement: 20,
   templateExercise: 4,
-  dumbbell: 3,
+  dumbbell: 4,
   keyLiftDumbbell: 6,
-  goal: 3,
+  keyLiftTemplateUse: 2,
+  goal: 5,
   bodyweightLevelBelow: -5,
   dumbbellLevelBelow: -1,
-  priorUse: -3,
+  priorUse: -2,
   recentUse: -12,
-  sameMovementToday: -10,
+  sameMovementToday: -8,
+  sameMovementAndDatabaseToday: -14,
   sameSecondaryGroupToday: -14,
   unilateralToday: -6,
 } as const;
@@ -26,8 +35,8 @@ const HIGH_MET = 5;
 export interface Preferences {
   level: Level;
   goal: Goal;
-  /** The exercises of the user's template, which carry its emphasis into the plan. */
-  templateExerciseIds: ReadonlySet<string>;
+  /** Days per exercise id in the user's template, which carry its emphasis into the plan. */
+  templateUseCounts: ReadonlyMap<string, number>;
 }
 
 export interface ExerciseUsage {
@@ -48,21 +57,51 @@ export function scorePreference(exercise: Exercise, preferences: Preferences): n
   const levelWeight = isDumbbell ? WEIGHTS.dumbbellLevelBelow : WEIGHTS.bodyweightLevelBelow;
   let score = levelWeight * countLevelsBelow(exercise, preferences.level);
   if (isDumbbell) score += WEIGHTS.dumbbell;
-  if (preferences.templateExerciseIds.has(exercise.id)) score += WEIGHTS.templateExercise;
+  if (preferences.templateUseCounts.has(exercise.id)) score += WEIGHTS.templateExercise;
   if (suitsGoal(exercise, preferences.goal)) score += WEIGHTS.goal;
   return score;
 }
 
-export function scoreSlotMatch(exercise: Exercise, slot: Slot): number {
-  const involvement = slot.muscleGroups.includes(getPrimaryGroup(exercise))
-    ? 'primary'
-    : 'secondary';
+function isDirect(exercise: Exercise, slot: Slot): boolean {
+  return slot.muscleGroups.includes(getPrimaryGroup(exercise));
+}
+
+function fillsAsSecondary(exercise: Exercise, slot: Slot): boolean {
+  return slot.involvement === 'secondary' && !isDirect(exercise, slot);
+}
+
+/** A related pattern substitutes once a day, or every squat and lunge could become a bridge. */
+function scorePattern(
+  { movementPattern }: Exercise,
+  { patterns }: Slot,
+  selected: readonly Exercise[],
+): number {
+  if (patterns.includes(movementPattern)) return WEIGHTS.pattern;
+  const isRelated = patterns.length === 1 && areRelatedPatterns(patterns[0], movementPattern);
+  if (!isRelated) return 0;
+  return selected.some((other) => other.movementPattern === movementPattern)
+    ? 0
+    : WEIGHTS.relatedPattern;
+}
+
+export function scoreSlotMatch(
+  exercise: Exercise,
+  slot: Slot,
+  selected: readonly Exercise[],
+): number {
   let score = 0;
   if (exercise.id === slot.preferredExerciseId) score += WEIGHTS.preferredExercise;
-  if (involvement === slot.involvement) score += WEIGHTS.involvement;
-  if (slot.patterns.includes(exercise.movementPattern)) score += WEIGHTS.pattern;
-  if (slot.keyLiftKey && exercise.database === 'dumbbell') score += WEIGHTS.keyLiftDumbbell;
-  return score;
+  if (slot.involvement === 'primary' && isDirect(exercise, slot))
+    score += WEIGHTS.primaryInvolvement;
+  if (fillsAsSecondary(exercise, slot)) score += WEIGHTS.secondaryInvolvement;
+  return score + scorePattern(exercise, slot, selected);
+}
+
+/** A key lift should be one that the template repeats, and one whose load can increase. */
+export function scoreKeyLift(exercise: Exercise, preferences: Preferences): number {
+  const templateUseCount = preferences.templateUseCounts.get(exercise.id) ?? 0;
+  const isLoadable = exercise.database === 'dumbbell' && exercise.mode === 'reps';
+  return WEIGHTS.keyLiftTemplateUse * templateUseCount + (isLoadable ? WEIGHTS.keyLiftDumbbell : 0);
 }
 
 /** Favours exercises that the plan has used least, and not in the last two days. */
@@ -81,9 +120,15 @@ export function scoreVariety(
   let score = 0;
   for (const other of selected) {
     if (exercise.isUnilateral && other.isUnilateral) score += WEIGHTS.unilateralToday;
-    if (getPrimaryGroup(other) !== getPrimaryGroup(exercise)) continue;
-    if (other.movementPattern === exercise.movementPattern) score += WEIGHTS.sameMovementToday;
-    if (slot.involvement === 'secondary') score += WEIGHTS.sameSecondaryGroupToday;
+    if (other.movementPattern === exercise.movementPattern) {
+      score +=
+        other.database === exercise.database
+          ? WEIGHTS.sameMovementAndDatabaseToday
+          : WEIGHTS.sameMovementToday;
+    }
+    if (fillsAsSecondary(exercise, slot) && getPrimaryGroup(other) === getPrimaryGroup(exercise)) {
+      score += WEIGHTS.sameSecondaryGroupToday;
+    }
   }
   return score;
 }

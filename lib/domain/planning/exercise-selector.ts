@@ -4,6 +4,7 @@ import {
   type ExerciseUsage,
   type Preferences,
   scoreHistory,
+  scoreKeyLift,
   scorePreference,
   scoreSlotMatch,
   scoreVariety,
@@ -67,7 +68,8 @@ export function createExerciseSelector(
       if (keyLift && isAvailable(keyLift)) return keyLift;
       const getScore = (exercise: Exercise): number =>
         (preferenceScores.get(exercise) ?? 0) +
-        scoreSlotMatch(exercise, slot) +
+        scoreSlotMatch(exercise, slot, selected) +
+        (slot.keyLiftKey ? scoreKeyLift(exercise, preferences) : 0) +
         scoreHistory(usages.get(exercise), dayIndex) +
         scoreVariety(exercise, slot, selected);
       return (

@@ -19,6 +19,15 @@ export const COMPOUND_PATTERNS: readonly MovementPattern[] = [
   ...PULL_PATTERNS,
 ];
 
+/** Patterns that train similar muscles, for when a pattern itself has no usable exercise. */
+const PATTERN_FAMILIES: readonly (readonly MovementPattern[])[] = [
+  ['squat', 'lunge', 'hipExtension'],
+  ['hinge', 'hipExtension', 'spinalExtension'],
+  ['horizontalPush', 'chestFly', 'elbowExtension'],
+  ['verticalPush', 'shoulderRaise'],
+  ['horizontalPull', 'verticalPull'],
+];
+
 export interface Restrictions {
   limitations: readonly StrainTag[];
   excludedExerciseIds: readonly string[];
@@ -42,6 +51,10 @@ export function isCompound(exercise: Exercise): boolean {
 
 export function isConditioning(exercise: Exercise): boolean {
   return exercise.movementPattern === 'conditioning';
+}
+
+export function areRelatedPatterns(left: MovementPattern, right: MovementPattern): boolean {
+  return PATTERN_FAMILIES.some((family) => family.includes(left) && family.includes(right));
 }
 
 /** Positive when `exercise` is easier than `level`, negative when it is harder. */

@@ -1,13 +1,20 @@
-import { type MovementPattern, MUSCLE_GROUPS, type MuscleGroup } from '../exercise';
+import { MUSCLE_GROUPS, type MuscleGroup } from '../exercise';
 import type { Goal } from '../profile';
 import { createConditioningSlot, type DayOutline, type Slot } from './day-outline';
 import { getDayTitle } from './day-title';
 import { COMPOUND_PATTERNS } from './exercise-traits';
 
-/** Direct items for one group in one day before the overload rule applies. */
-export const FULL_ROUNDS_ITEM_LIMIT = 2;
+import {
+  createDirectSlot,
+  createFocusSlot,
+  createIsolationSlot,
+  type DayPosition,
+  distributeSlots,
+} from './group-slots';
 
 const CYCLE_DAY_COUNT = 4;
+/** From this size, a cycle can hold one more unfocused item and still meet the 50% rule. */
+const MIN_ITEM_COUNT_FOR_CORE = 7;
 
 /** Largest first, so that a short day never omits a squat, a hinge or a pull. */
 const GROUP_PRIORITY: readonly MuscleGroup[] = [
@@ -28,20 +35,6 @@ const PARTNER_GROUPS: Record<MuscleGroup, MuscleGroup> = {
   abs: 'legs',
 };
 
-/** The patterns that a group's first, second, third… direct item of a day accepts. */
-const PATTERN_SEQUENCES: Record<MuscleGroup, readonly (readonly MovementPattern[])[]> = {
-  legs: [['squat'], ['hinge'], ['lunge'], ['hipExtension'], ['hipAbduction', 'calfRaise']],
-  back: [
-    ['horizontalPull'],
-    ['verticalPull', 'horizontalPull'],
-    ['spinalExtension', 'scapularControl'],
-  ],
-  chest: [['horizontalPush'], ['chestFly'], ['horizontalPush']],
-  shoulders: [['verticalPush'], ['shoulderRaise'], ['shoulderRaise', 'scapularControl']],
-  arms: [['elbowFlexion'], ['elbowExtension']],
-  abs: [['trunkFlexion'], ['trunkStability'], ['trunkRotation']],
-};
-
 interface FocusOutlineInput {
   dayIndex: number;
   focusAreas: readonly MuscleGroup[];
@@ -49,11 +42,8 @@ interface FocusOutlineInput {
   itemCount: number;
 }
 
-interface DayPosition {
-  /** 0, 1 or 2 within the cycle. */
-  cycleDayIndex: number;
-  /** Alternates between consecutive days of the same kind. */
-  variantIndex: number;
+function includesUpperBody(groups: readonly MuscleGroup[]): boolean {
+  return groups.some((group) => group !== 'legs' && group !== 'abs');
 }
 
 /**
@@ -69,66 +59,26 @@ function getSecondDayGroups(focusAreas: readonly MuscleGroup[]): MuscleGroup[] {
   return GROUP_PRIORITY.filter((other) => other === group || other === PARTNER_GROUPS[group]);
 }
 
-function createDirectSlot(group: MuscleGroup, directIndex: number, position: DayPosition): Slot {
-  const sequence = PATTERN_SEQUENCES[group];
-  // Arms and abs have no main lift, so their sequences start at a different pattern each time.
-  const offset = group === 'arms' || group === 'abs' ? position.variantIndex : 0;
-  const patterns = sequence[(directIndex + offset) % sequence.length];
-  const isKeyLift = directIndex < (group === 'legs' || group === 'arms' ? 2 : 1) && group !== 'abs';
-  return {
-    muscleGroups: [group],
-    involvement: 'primary',
-    patterns,
-    keyLiftKey: isKeyLift ? `${position.cycleDayIndex}:${group}:${patterns[0]}` : undefined,
-  };
+/** The group that balances a focus day: a pull for its presses, or a press for its pulls. */
+function getBalancingGroups(groups: readonly MuscleGroup[]): MuscleGroup[] {
+  if (groups.includes('back')) return groups.includes('chest') ? [] : ['chest'];
+  return includesUpperBody(groups) ? ['back'] : [];
 }
 
-/** A group's slots in order of importance. Past the limit, secondary and direct work alternate. */
-function createGroupSlots(group: MuscleGroup, slotCount: number, position: DayPosition): Slot[] {
-  return Array.from({ length: slotCount }, (_, slotIndex): Slot => {
-    const extraIndex = slotIndex - FULL_ROUNDS_ITEM_LIMIT;
-    if (extraIndex < 0) return createDirectSlot(group, slotIndex, position);
-    if (extraIndex % 2 === 0)
-      return { muscleGroups: [group], involvement: 'secondary', patterns: [] };
-    return createDirectSlot(group, FULL_ROUNDS_ITEM_LIMIT + (extraIndex - 1) / 2, position);
-  });
+/** A day for a single group ends with core work whenever the 50% rule leaves room for it. */
+function hasCoreSlot(
+  groups: readonly MuscleGroup[],
+  itemCount: number,
+  position: DayPosition,
+): boolean {
+  if (groups.length > 1 || groups[0] === 'abs') return false;
+  return position.cycleDayIndex === 2 && itemCount >= MIN_ITEM_COUNT_FOR_CORE;
 }
 
-function createDirectSlots(group: MuscleGroup, slotCount: number, position: DayPosition): Slot[] {
-  return Array.from({ length: slotCount }, (_, index) => createDirectSlot(group, index, position));
-}
-
-/** Takes slots from the groups in turn. Legs take two a turn, starting with a squat and a hinge. */
-function interleaveSlots(slotLists: readonly Slot[][], slotCount: number): Slot[] {
-  const turns = slotLists.flatMap((slots) =>
-    slots.map((slot, index) => ({
-      slot,
-      turnIndex: slot.muscleGroups[0] === 'legs' ? Math.max(0, index - 1) : index,
-    })),
-  );
-  turns.sort((left, right) => left.turnIndex - right.turnIndex);
-  return turns.slice(0, slotCount).map(({ slot }) => slot);
-}
-
-/** The one item of a focus day that balances it: a pull for its presses, or a press for its pulls. */
-function createBalanceSlots(groups: readonly MuscleGroup[], position: DayPosition): Slot[] {
-  if (groups.includes('back')) {
-    return groups.includes('chest') ? [] : createDirectSlots('chest', 1, position);
-  }
-  const trainsUpperBody = groups.some((group) => group !== 'legs' && group !== 'abs');
-  return trainsUpperBody ? createDirectSlots('back', 1, position) : [];
-}
-
-function preferCompound(slot: Slot): Slot {
-  if (slot.involvement !== 'secondary') return slot;
-  return { ...slot, patterns: COMPOUND_PATTERNS };
-}
-
-/** Reverses all but legs and back on odd variants, so that a full day omits no group twice. */
-function orderGroups(groups: readonly MuscleGroup[], variantIndex: number): MuscleGroup[] {
-  const leadingGroups = groups.filter((group) => group === 'legs' || group === 'back');
-  const otherGroups = groups.filter((group) => group !== 'legs' && group !== 'back');
-  return [...leadingGroups, ...(variantIndex % 2 === 0 ? otherGroups : otherGroups.reverse())];
+/** Lets an accessory slot take a multi-joint lift, such as a close-grip press for the arms. */
+function allowCompoundLifts(slot: Slot): Slot {
+  if (slot.keyLiftKey || slot.involvement !== 'primary') return slot;
+  return { ...slot, patterns: [...slot.patterns, ...COMPOUND_PATTERNS] };
 }
 
 function createFocusDay(input: FocusOutlineInput, position: DayPosition): DayOutline {
@@ -137,36 +87,45 @@ function createFocusDay(input: FocusOutlineInput, position: DayPosition): DayOut
   const groups = GROUP_PRIORITY.filter(
     (group) => focusAreas.includes(group) && !secondDayGroups.includes(group),
   );
-  const balanceSlots = createBalanceSlots(groups, position);
-  const goalSlots = goal === 'loseWeight' ? [createConditioningSlot(groups)] : [];
-  const [firstSlot, ...otherSlots] = interleaveSlots(
-    orderGroups(groups, position.variantIndex).map((group) =>
-      createGroupSlots(group, itemCount, position),
-    ),
-    itemCount - balanceSlots.length - goalSlots.length,
+  const supportSlots = getBalancingGroups(groups).map((group) =>
+    createDirectSlot(group, 0, position),
   );
-  const slots = [firstSlot, ...balanceSlots, ...otherSlots, ...goalSlots];
+  if (hasCoreSlot(groups, itemCount, position))
+    supportSlots.push(createDirectSlot('abs', 0, position));
+  if (goal === 'loseWeight') supportSlots.push(createConditioningSlot(groups));
+  const focusSlotCount = itemCount - supportSlots.length;
+  const [firstSlot, ...otherSlots] = distributeSlots(
+    groups,
+    focusSlotCount,
+    position,
+    createFocusSlot,
+  );
+  // The balancing lift comes second, so that presses and pulls alternate.
+  const slots = [firstSlot, ...supportSlots, ...otherSlots];
   return {
     title: getDayTitle(groups, position.variantIndex),
-    slots: goal === 'gainStrength' ? slots.map(preferCompound) : slots,
-    recoveringGroups: secondDayGroups.filter((group) => focusAreas.includes(group)),
+    slots: goal === 'gainStrength' ? slots.map(allowCompoundLifts) : slots,
+    recoveringGroups: secondDayGroups.filter(
+      (group) => group === 'legs' || focusAreas.includes(group),
+    ),
   };
 }
 
 function createSecondDay(input: FocusOutlineInput, position: DayPosition): DayOutline {
   const { focusAreas, goal, itemCount } = input;
   const groups = getSecondDayGroups(focusAreas);
+  const recoveringGroups = focusAreas.filter((group) => !groups.includes(group));
+  // Between two days of presses and pulls, the legs take the multi-joint work when they can.
+  const sparesUpperBody = groups.includes('legs') && includesUpperBody(recoveringGroups);
+  const createSlot = sparesUpperBody ? createIsolationSlot : createDirectSlot;
   const goalSlots = goal === 'loseWeight' ? [createConditioningSlot(MUSCLE_GROUPS)] : [];
-  const slots = interleaveSlots(
-    orderGroups(groups, position.variantIndex).map((group) =>
-      createDirectSlots(group, itemCount, position),
-    ),
-    itemCount - goalSlots.length,
-  );
   return {
     title: getDayTitle(groups, position.variantIndex),
-    slots: [...slots, ...goalSlots],
-    recoveringGroups: focusAreas.filter((group) => !groups.includes(group)),
+    slots: [
+      ...distributeSlots(groups, itemCount - goalSlots.length, position, createSlot),
+      ...goalSlots,
+    ],
+    recoveringGroups,
   };
 }
 

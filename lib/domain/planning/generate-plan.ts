@@ -9,7 +9,8 @@ import {
   getPrimaryGroup,
   isPermitted,
 } from './exercise-traits';
-import { createFocusOutline, FULL_ROUNDS_ITEM_LIMIT } from './focus-outline';
+import { createFocusOutline } from './focus-outline';
+import { FULL_ROUNDS_ITEM_LIMIT } from './group-slots';
 import { createTemplateOutline } from './template-outline';
 import { createPlanItem } from './volume';
 
@@ -36,6 +37,14 @@ function createExercisePool(input: PlanGenerationInput): Exercise[] {
   );
 }
 
+function countExerciseUses(template: PlanTemplate): Map<string, number> {
+  const useCounts = new Map<string, number>();
+  for (const { exerciseId } of template.days.flatMap((day) => day.items)) {
+    useCounts.set(exerciseId, (useCounts.get(exerciseId) ?? 0) + 1);
+  }
+  return useCounts;
+}
+
 /** True when `exercise` is a focus area's third or later direct item in `dayExercises`. */
 function exceedsDirectLimit(
   exercise: Exercise,
@@ -56,13 +65,10 @@ export function generatePlanDays(input: PlanGenerationInput): DayTemplate[] {
   const focusAreas = selectsEveryGroup ? [] : profile.focusAreas;
   const reducedRounds = Math.max(ROUNDS_RANGE.min, defaultRounds - 1);
   const getExercise = createExerciseLookup(exercises);
-  const templateExerciseIds = new Set(
-    template.days.flatMap((day) => day.items.map((item) => item.exerciseId)),
-  );
   const selectExercises = createExerciseSelector(createExercisePool(input), {
     level,
     goal,
-    templateExerciseIds,
+    templateUseCounts: countExerciseUses(template),
   });
 
   return template.days.map((day) => {
