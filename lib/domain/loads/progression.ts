@@ -29,8 +29,11 @@ export function findStartingLoadKg(
   return liftableLoadsKg.at(-1) ?? ownedLoadsKg[0];
 }
 
-function isSetMet({ reps = 0, targetReps = 0, loadKg = 0 }: LoggedSet, minLoadKg: number): boolean {
-  return reps >= targetReps && compareLoads(loadKg, minLoadKg) >= 0;
+function isSetMet(
+  { reps = 0, targetReps = 0, loadKg = 0 }: LoggedSet,
+  requiredLoadKg: number,
+): boolean {
+  return reps >= targetReps && compareLoads(loadKg, requiredLoadKg) === 0;
 }
 
 /**

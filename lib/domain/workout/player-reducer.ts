@@ -13,18 +13,22 @@ import {
 } from './player-transitions';
 import type { SetExercise } from './workout-sets';
 
-/** A navigation tap this soon after a transition was aimed at the previous phase's controls. */
+/** A tap this soon after a transition was aimed at the control that was there before it. */
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 export const REST_EXTENSION_SEC = 15;
 
 export type PlayerCommand =
   | { type: 'tick' }
   | { type: 'pause' }
+  /** A pause that is never mistaken for a double tap: the app or the screen lost the user. */
+  | { type: 'interrupt' }
   | { type: 'resume' }
   /** Done on a reps set. */
   | { type: 'finishReps' }
-  /** Ends a countdown early, or leaves the running set unfinished. */
-  | { type: 'skip' }
+  /** Ends a ready, rest or side-switch countdown early. */
+  | { type: 'skipCountdown' }
+  /** Leaves the current set unfinished. */
+  | { type: 'skipSet' }
   /** Leaves the warm-up or the cool-down. */
   | { type: 'skipSection' }
   | { type: 'previous' }
@@ -36,17 +40,19 @@ export type PlayerCommand =
 
 export type PlayerEvent = PlayerCommand & { atMs: number };
 
-const NAVIGATION_EVENT_TYPES: readonly PlayerEvent['type'][] = [
+const DEBOUNCED_EVENT_TYPES: readonly PlayerEvent['type'][] = [
+  'pause',
   'finishReps',
-  'skip',
+  'extendRest',
+  'skipCountdown',
+  'skipSet',
   'skipSection',
   'previous',
 ];
 
 function isDoubleTap(state: PlayerState, { type, atMs }: PlayerEvent): boolean {
   return (
-    NAVIGATION_EVENT_TYPES.includes(type) &&
-    atMs - state.lastTransitionAtMs < DOUBLE_TAP_INTERVAL_MS
+    DEBOUNCED_EVENT_TYPES.includes(type) && atMs - state.lastTransitionAtMs < DOUBLE_TAP_INTERVAL_MS
   );
 }
 
@@ -94,19 +100,20 @@ function applyEvent(state: PlayerState, event: PlayerEvent): PlayerState {
     case 'tick':
       return state;
     case 'pause':
+    case 'interrupt':
       return isPaused(state)
         ? state
         : { ...state, phaseElapsedMs: getPhaseElapsedMs(state, atMs), runningSinceMs: null };
     case 'resume':
-      return isPaused(state) ? { ...state, runningSinceMs: atMs } : state;
+      return isPaused(state) ? { ...state, runningSinceMs: atMs, lastTransitionAtMs: atMs } : state;
     case 'finishReps':
       return state.phase === 'exercise' && getCurrentSet(state).target.mode === 'reps'
         ? completePhase(state, atMs)
         : state;
-    case 'skip':
-      return state.phase === 'exercise'
-        ? advanceToSet(state, state.setIndex + 1, atMs)
-        : completePhase(state, atMs);
+    case 'skipCountdown':
+      return state.phase === 'exercise' ? state : completePhase(state, atMs);
+    case 'skipSet':
+      return advanceToSet(state, state.setIndex + 1, atMs);
     case 'skipSection':
       return skipSection(state, atMs);
     case 'previous':

@@ -61,6 +61,10 @@ export function createPausedState(progress: PlayerProgress, atMs: number): Playe
   return { ...progress, runningSinceMs: null, lastTransitionAtMs: atMs };
 }
 
+export function createRunningState(progress: PlayerProgress, atMs: number): PlayerState {
+  return { ...progress, runningSinceMs: atMs, lastTransitionAtMs: atMs };
+}
+
 export function getCurrentSet(progress: PlayerProgress): WorkoutSet {
   return progress.sets[progress.setIndex];
 }

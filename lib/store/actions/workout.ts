@@ -1,9 +1,11 @@
 import { EXERCISES, getExercise } from '@/lib/catalog/exercises';
 import type { Checkpoint } from '@/lib/domain/checkpoint';
+import type { Exercise } from '@/lib/domain/exercise';
 import { getExerciseHistory, indexExerciseHistories } from '@/lib/domain/loads/exercise-history';
 import { findStartingLoadKg } from '@/lib/domain/loads/progression';
 import type { PlanItem } from '@/lib/domain/plan';
 import { applySessionToPlan } from '@/lib/domain/plan-progress';
+import { replaceItemExercise } from '@/lib/domain/planning/alternatives';
 import { sortSessions } from '@/lib/domain/session';
 import type { WorkoutSource } from '@/lib/domain/workout-source';
 import { getCalorieWeightKg } from '@/lib/domain/workout/calories';
@@ -79,12 +81,22 @@ export function createInitialCheckpoint(
   };
 }
 
-/** Prepares `item` for a mid-workout swap, with the load that it was last performed with. */
-export function createReplacement(context: StoreContext, item: PlanItem): SetExercise {
+/** Converts the amount of `set` to `exercise` and prefills the load, for a mid-workout swap. */
+export function createReplacement(
+  context: StoreContext,
+  { exerciseId, target }: WorkoutSet,
+  exercise: Exercise,
+): SetExercise {
   const { sessions, settings } = context.getState();
+  const amount = target.mode === 'reps' ? { reps: target.reps } : { seconds: target.seconds };
+  const item = replaceItemExercise(
+    { exerciseId, ...amount, rounds: 1 },
+    getExercise(exerciseId),
+    exercise,
+  );
   const replacement = createSetExercise(item, getExercise);
-  if (getExercise(item.exerciseId).dumbbellCount === 0) return replacement;
-  const history = getExerciseHistory(sessions, item.exerciseId);
+  if (exercise.dumbbellCount === 0) return replacement;
+  const history = getExerciseHistory(sessions, exercise.id);
   return { ...replacement, loadKg: findStartingLoadKg(history, settings.ownedDumbbells) };
 }
 
@@ -103,11 +115,15 @@ export function finishWorkout(context: StoreContext, checkpoint: Checkpoint): vo
   });
 }
 
-/** A stored checkpoint of another workout first becomes a Session, so that it is never lost. */
 export function saveCheckpoint(context: StoreContext, checkpoint: Checkpoint): void {
-  const storedCheckpoint = context.getState().checkpoint;
-  if (storedCheckpoint && storedCheckpoint.sessionId !== checkpoint.sessionId) {
-    finishWorkout(context, storedCheckpoint);
-  }
   context.update({ checkpoint });
+}
+
+/** The checkpoint of another workout first becomes a Session and is returned, so it is never lost. */
+export function beginWorkout(context: StoreContext, checkpoint: Checkpoint): Checkpoint | null {
+  const storedCheckpoint = context.getState().checkpoint;
+  if (storedCheckpoint?.sessionId === checkpoint.sessionId) return null;
+  if (storedCheckpoint) finishWorkout(context, storedCheckpoint);
+  saveCheckpoint(context, checkpoint);
+  return storedCheckpoint;
 }

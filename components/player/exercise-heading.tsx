@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { MUSCLE_GROUP_LABELS } from '@/constants/labels';
+import { colors } from '@/constants/theme';
+import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
+import { useLoadUnit } from '@/hooks/use-load-unit';
+import { getExercise } from '@/lib/catalog/exercises';
+import {
+  type ExercisePerformance,
+  findBestSet,
+  formatLoggedSet,
+} from '@/lib/domain/loads/exercise-history';
+import { getCurrentSet, isLeadIn, type PlayerState } from '@/lib/domain/workout/player-state';
+import { formatSetTarget } from '@/lib/domain/workout/set-labels';
+
+const NAME_CLASSES: Record<PlayerSize, string> = {
+  compact: 'shrink text-center text-[20px] leading-[26px]',
+  regular: 'shrink text-center text-[24px] leading-[30px]',
+  tall: 'shrink text-center text-[28px] leading-[34px]',
+};
+
+interface ExerciseHeadingProps {
+  state: PlayerState;
+  history: readonly ExercisePerformance[];
+}
+
+/** The exercise's name, which opens its instructions, and one line of context. */
+export function ExerciseHeading({ state, history }: ExerciseHeadingProps): ReactElement {
+  const navigation = useNavigation();
+  const size = usePlayerSize();
+  const unit = useLoadUnit();
+  const set = getCurrentSet(state);
+  const { id, name, dumbbellCount, muscleGroups } = getExercise(set.exerciseId);
+
+  function formatContext(): string {
+    if (isLeadIn(state)) return `Up next · ${formatSetTarget(set, state.pacing)}`;
+    const lastSet = set.section === 'main' && findBestSet(history.at(-1)?.sets ?? []);
+    if (lastSet) return `Last time: ${formatLoggedSet(lastSet, unit, dumbbellCount)}`;
+    return muscleGroups.map((group) => MUSCLE_GROUP_LABELS[group]).join(' · ');
+  }
+
+  return (
+    <View>
+      <Pressable
+        aria-label={`${name}, instructions`}
+        className="-my-2 min-h-11 flex-row items-center justify-center gap-1.5 py-2"
+        onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: id })}
+      >
+        <Text variant="screenTitle" maxFontSizeMultiplier={1.2} className={NAME_CLASSES[size]}>
+          {name}
+        </Text>
+        <Icon name="information-outline" size={20} color={colors.secondary} />
+      </Pressable>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="text-center font-medium text-secondary"
+      >
+        {formatContext()}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { formatCount } from '@/constants/labels';
+import { colors } from '@/constants/theme';
+import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
+import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
+import { formatClockTime } from '@/lib/domain/workout/duration-format';
+import type { PlayerSnapshot } from '@/lib/domain/workout/player-cues';
+import { getCurrentSet } from '@/lib/domain/workout/player-state';
+import type { PlayerController } from '@/lib/store/player-controller';
+
+import { getPhaseColor } from './phase-color';
+
+const FONT_SIZES: Record<PlayerSize, number> = { compact: 96, regular: 96, tall: 116 };
+
+interface CounterContent {
+  value: string;
+  unit?: string;
+  accessibilityLabel: string;
+}
+
+function getCounterContent({ state, readout }: PlayerSnapshot): CounterContent {
+  const { target, isUnilateral } = getCurrentSet(state);
+  const { remainingSec, repNumber } = readout;
+  if (remainingSec !== null || target.mode === 'timed') {
+    const seconds = remainingSec ?? 0;
+    const value = formatClockTime(seconds);
+    return { value, accessibilityLabel: `${formatCount(seconds, 'second')} left` };
+  }
+  if (repNumber !== null) {
+    const unit = `of ${target.reps}`;
+    return { value: String(repNumber), unit, accessibilityLabel: `Rep ${repNumber} ${unit}` };
+  }
+  const noun = target.reps === 1 ? 'rep' : 'reps';
+  const unit = isUnilateral ? `${noun}\neach side` : noun;
+  const accessibilityLabel = `${target.reps} ${unit.replace('\n', ' ')}`;
+  return { value: String(target.reps), unit, accessibilityLabel };
+}
+
+/** The countdown or the rep count, sized to be read from two metres away. */
+export function PlayerCounter({ controller }: { controller: PlayerController }): ReactElement {
+  const snapshot = usePlayerSnapshot(controller, (current) => current);
+  const fontSize = FONT_SIZES[usePlayerSize()];
+  const { value, unit, accessibilityLabel } = getCounterContent(snapshot);
+  const { phase } = snapshot.state;
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={accessibilityLabel}
+      className="flex-row items-center justify-center gap-2"
+      style={{ height: fontSize }}
+    >
+      <Text
+        variant="display"
+        isTabular
+        allowFontScaling={false}
+        className="tracking-[-3px]"
+        style={{
+          fontSize,
+          // iOS clips the top of a glyph whose line is shorter than the font's own line height.
+          lineHeight: fontSize * 1.2,
+          height: fontSize * 1.2,
+          color: phase === 'exercise' ? colors.foreground : getPhaseColor(phase),
+        }}
+      >
+        {value}
+      </Text>
+      {unit ? (
+        <Text variant="mainTitle" allowFontScaling={false} className="self-end pb-2 text-secondary">
+          {unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

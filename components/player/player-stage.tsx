@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ExerciseDemonstration } from '@/components/exercise/exercise-demonstration';
+import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
+import { useStore } from '@/hooks/use-store';
+import { getExercise } from '@/lib/catalog/exercises';
+import { getCurrentSet, isPaused } from '@/lib/domain/workout/player-state';
+import type { PlayerController } from '@/lib/store/player-controller';
+
+interface PlayerStageProps {
+  controller: PlayerController;
+  /** Shown over the top left corner. */
+  children: ReactNode;
+}
+
+/** Stays mounted across phases and exercises, because creating a GL context is slow. */
+export function PlayerStage({ controller, children }: PlayerStageProps): ReactElement {
+  const character = useStore(({ settings }) => settings.coachCharacter);
+  const state = usePlayerSnapshot(controller, (snapshot) => snapshot.state);
+  const isMirrored = usePlayerSnapshot(controller, ({ readout }) => readout.isMirrored);
+
+  return (
+    <View className="flex-1">
+      <ExerciseDemonstration
+        exercise={getExercise(getCurrentSet(state).exerciseId)}
+        character={character}
+        isPlaying={!isPaused(state)}
+        speed={state.pacing.speed}
+        getElapsedSeconds={controller.getMotionSeconds}
+        isMirrored={isMirrored}
+        className="flex-1"
+      />
+      <View className="absolute left-4 top-1 items-start" style={{ pointerEvents: 'box-none' }}>
+        {children}
+      </View>
+    </View>
+  );
+}

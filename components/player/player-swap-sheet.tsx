@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { SwapSheet } from '@/components/plan/swap-sheet';
+import { useActivePlan } from '@/hooks/use-active-plan';
+import { useAction } from '@/hooks/use-store';
+import type { Exercise } from '@/lib/domain/exercise';
+import { getCurrentSet, type PlayerState } from '@/lib/domain/workout/player-state';
+import { getMainSets } from '@/lib/domain/workout/workout-sets';
+import { createReplacement } from '@/lib/store/actions/workout';
+import type { PlayerController } from '@/lib/store/player-controller';
+
+interface PlayerSwapSheetProps {
+  controller: PlayerController;
+  state: PlayerState;
+  onClose: () => void;
+}
+
+/** Open while mounted. A swap in a routine lasts for this workout only. */
+export function PlayerSwapSheet({
+  controller,
+  state,
+  onClose,
+}: PlayerSwapSheetProps): ReactElement {
+  const prepareReplacement = useAction(createReplacement);
+  const { source } = controller.initialCheckpoint;
+  const set = getCurrentSet(state);
+  // A resumed workout can belong to a plan that has since been replaced.
+  const activePlanId = useActivePlan()?.id;
+  const isActivePlanDay = source.kind === 'planDay' && source.planId === activePlanId;
+
+  function swapExercise(exercise: Exercise): void {
+    controller.dispatch({ type: 'swapExercise', replacement: prepareReplacement(set, exercise) });
+  }
+
+  return (
+    <SwapSheet
+      exerciseId={set.exerciseId}
+      workoutExerciseIds={getMainSets(state.sets).map(({ exerciseId }) => exerciseId)}
+      planDayIndex={isActivePlanDay ? source.dayIndex : undefined}
+      onSwap={swapExercise}
+      onClose={onClose}
+    />
+  );
+}
