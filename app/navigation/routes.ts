@@ -24,6 +24,7 @@ export type StackParamList = {
   ExerciseDetail: { exerciseId: string };
   /** Without `routineId` a new routine is created, beginning with `exerciseId` if given. */
   RoutineEditor: { routineId?: string; exerciseId?: string };
+  Routines: undefined;
   History: undefined;
   SessionDetail: { sessionId: string };
   /** Without `entryId` a new entry is added. */

@@ -18,6 +18,7 @@ import { PlanPreviewScreen } from '../screens/plan-preview-screen';
 import { PlanSummaryScreen } from '../screens/plan-summary-screen';
 import { PlayerScreen } from '../screens/player-screen';
 import { RoutineEditorScreen } from '../screens/routine-editor-screen';
+import { RoutinesScreen } from '../screens/routines-screen';
 import { SessionCompleteScreen } from '../screens/session-complete-screen';
 import { SessionDetailScreen } from '../screens/session-detail-screen';
 import { WeightEditorScreen } from '../screens/weight-editor-screen';
@@ -52,6 +53,7 @@ export function StackNavigator(): ReactElement {
           />
           <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
           <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+          <Stack.Screen name="Routines" component={RoutinesScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
           <Stack.Screen name="WeightEditor" component={WeightEditorScreen} />

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PersonalBestSummary, ProgressChart } from '@/components/reports/exercise-progress-summary';
-import { LIST_CONTENT_STYLE } from '@/components/reports/list-styles';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { formatDayLabel } from '@/components/reports/report-labels';
 import { SetList } from '@/components/reports/set-list';
 import { useSetFormatter } from '@/components/reports/use-set-formatter';

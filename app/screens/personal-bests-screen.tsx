@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { LIST_CONTENT_STYLE } from '@/components/reports/list-styles';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { PersonalBestRow } from '@/components/reports/personal-best-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';

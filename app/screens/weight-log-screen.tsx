@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { LIST_CONTENT_STYLE } from '@/components/reports/list-styles';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { WeightRow } from '@/components/reports/weight-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';

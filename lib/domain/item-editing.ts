@@ -10,6 +10,7 @@ export interface Amount {
 
 export const AMOUNT_RANGES = { reps: REPS_RANGE, seconds: SECONDS_RANGE } as const;
 
+const AMOUNT_STEPS = { reps: 1, seconds: 5 } as const;
 const FALLBACK_AMOUNTS = { reps: 10, seconds: 30 } as const;
 
 export function getAmount(item: PlanItem): Amount {
@@ -54,4 +55,13 @@ export function areItemListsEqual(left: readonly PlanItem[], right: readonly Pla
         item.rounds === right[index].rounds,
     )
   );
+}
+
+/** Moves to the next multiple of the unit's step; returns undefined at the end of the range. */
+export function stepAmount({ unit, value }: Amount, direction: -1 | 1): Amount | undefined {
+  const step = AMOUNT_STEPS[unit];
+  const stepCount = direction === 1 ? Math.floor(value / step) : Math.ceil(value / step);
+  const nextValue = (stepCount + direction) * step;
+  const { min, max } = AMOUNT_RANGES[unit];
+  return nextValue >= min && nextValue <= max ? { unit, value: nextValue } : undefined;
 }

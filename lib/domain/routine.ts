@@ -30,3 +30,10 @@ export function createCopyName(name: string, existingNames: readonly string[]): 
     if (!existingNames.includes(copyName)) return copyName;
   }
 }
+
+/** The most recently saved routine comes first. */
+export function sortRoutines(routines: readonly Routine[]): Routine[] {
+  return [...routines]
+    .reverse()
+    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
+}

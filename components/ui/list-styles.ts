@@ -1,2 +1,2 @@
-/** The content padding of the full-screen lists under Reports. */
+/** The content padding of a full-screen list. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 16 } as const;

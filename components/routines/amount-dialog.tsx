@@ -1,0 +1,80 @@
+import { type ReactElement, useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TextField } from '@/components/ui/text-field';
+import type { Exercise } from '@/lib/domain/exercise';
+import {
+  type Amount,
+  AMOUNT_RANGES,
+  getDefaultAmount,
+  parseAmount,
+} from '@/lib/domain/item-editing';
+
+const UNIT_LABELS = { reps: 'Reps', seconds: 'Seconds' } as const;
+
+const UNIT_OPTIONS = [
+  { value: 'reps', label: 'Count reps' },
+  { value: 'seconds', label: 'Use a timer' },
+] as const;
+
+interface AmountDialogProps {
+  exercise: Exercise;
+  amount: Amount;
+  onChange: (amount: Amount) => void;
+  onClose: () => void;
+}
+
+export function AmountDialog({
+  exercise,
+  amount,
+  onChange,
+  onClose,
+}: AmountDialogProps): ReactElement {
+  const [unit, setUnit] = useState(amount.unit);
+  const [textByUnit, setTextByUnit] = useState({
+    reps: String(getDefaultAmount(exercise, 'reps').value),
+    seconds: String(getDefaultAmount(exercise, 'seconds').value),
+    [amount.unit]: String(amount.value),
+  });
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const parsedAmount = parseAmount(textByUnit[unit], unit);
+  const { min, max } = AMOUNT_RANGES[unit];
+
+  function submit(): void {
+    setHasSubmitted(true);
+    if (!parsedAmount) return;
+    onChange(parsedAmount);
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title={exercise.name}
+      confirmLabel="Done"
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      {/* A timed exercise, such as a hold, has no repetition to count. */}
+      {exercise.mode === 'reps' && (
+        <SegmentedControl
+          aria-label="Reps or seconds"
+          options={UNIT_OPTIONS}
+          value={unit}
+          onChange={setUnit}
+        />
+      )}
+      <TextField
+        label={exercise.isUnilateral ? `${UNIT_LABELS[unit]} each side` : UNIT_LABELS[unit]}
+        keyboardType="number-pad"
+        autoFocus
+        selectTextOnFocus
+        value={textByUnit[unit]}
+        onChangeText={(text) => setTextByUnit({ ...textByUnit, [unit]: text })}
+        onSubmitEditing={submit}
+        error={hasSubmitted && !parsedAmount ? `Enter a whole number from ${min} to ${max}` : null}
+      />
+    </ConfirmDialog>
+  );
+}
