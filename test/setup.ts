@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import '@shopify/flash-list/jestSetup';
 
 import { NOW } from './builders';
 import { mockSystemEvents } from './system-events';
@@ -11,6 +10,13 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+// FlashList 2.0.2's own jestSetup also replaces the component with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 // Jest has no GL context, so the coach stays on its thumbnail; Playwright covers the scene.
 jest.mock('expo-gl', () => ({ GLView: jest.requireActual('react-native').View }));

@@ -5,6 +5,8 @@ import { ExerciseTags } from '@/components/exercise/exercise-tags';
 import { ExerciseViewer } from '@/components/exercise/exercise-viewer';
 import { LockedExerciseCard } from '@/components/exercise/locked-exercise-card';
 import { MusclesCard } from '@/components/exercise/muscles-card';
+import { ExerciseHistoryCard } from '@/components/reports/exercise-history-card';
+import { AddToRoutineButton } from '@/components/routines/add-to-routine-button';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -33,8 +35,10 @@ export function ExerciseDetailScreen({
         />
       }
       footer={
-        isLocked && (
+        isLocked ? (
           <Button label="Unlock with Premium" icon="crown" onPress={() => requirePremium()} />
+        ) : (
+          <AddToRoutineButton exerciseId={exercise.id} />
         )
       }
     >
@@ -46,6 +50,7 @@ export function ExerciseDetailScreen({
       <ExerciseTags exercise={exercise} />
       {!isLocked && <ExerciseInstructions exercise={exercise} />}
       <MusclesCard exercise={exercise} />
+      <ExerciseHistoryCard exerciseId={exercise.id} />
     </Screen>
   );
 }
