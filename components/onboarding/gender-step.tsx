@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CoachCover } from '@/components/coach/coach-cover';
+import { LitCover } from '@/components/plan/lit-cover';
 import { mergeClasses } from '@/components/ui/class-names';
 import { Pressable } from '@/components/ui/pressable';
 import { SelectionMark } from '@/components/ui/selection-mark';
 import { Text } from '@/components/ui/text';
 import { GENDER_LABELS } from '@/constants/labels';
+import { colors } from '@/constants/theme';
 import { GENDERS } from '@/lib/domain/profile';
 
 import { StepLayout, type StepProps } from './step-layout';
@@ -34,7 +35,12 @@ export function GenderStep({ draft, onChange }: StepProps): ReactElement {
                 isSelected ? 'border-accent bg-accent/8' : 'border-divider bg-card',
               )}
             >
-              <CoachCover character={gender} cover="standing" className="flex-1" />
+              <LitCover
+                character={gender}
+                cover="standing"
+                color={isSelected ? colors.accent : colors.outline}
+                className="flex-1"
+              />
               <View className="flex-row items-center justify-between">
                 <Text variant="rowTitle" className="shrink">
                   {GENDER_LABELS[gender]}

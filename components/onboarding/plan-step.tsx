@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { CoachCover } from '@/components/coach/coach-cover';
 import { ExerciseThumbnail } from '@/components/coach/exercise-thumbnail';
 import { formatItem } from '@/components/plan/day-presentation';
+import { LitCover } from '@/components/plan/lit-cover';
 import { ProfileTags } from '@/components/profile/profile-tags';
 import { ListRow } from '@/components/ui/list-row';
 import { MainCard } from '@/components/ui/main-card';
@@ -68,7 +68,7 @@ export function PlanStep({ draft }: { draft: ProfileDraft }): ReactElement {
             </Text>
             {!keptPlan && <ProfileTags level={draft.level} focusAreas={draft.focusAreas} />}
           </View>
-          <CoachCover character={draft.gender} cover="celebrate" className="h-28 w-20" />
+          <LitCover character={draft.gender} cover="celebrate" className="h-28 w-20" />
         </View>
         <VolumeChart minutesByDay={minutesByDay} />
       </MainCard>

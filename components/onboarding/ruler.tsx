@@ -116,7 +116,7 @@ export function Ruler({
         }
         className="-mx-5 h-24 items-center overflow-hidden"
       >
-        <Animated.View style={[styles.tape, tapeStyle]}>
+        <Animated.View style={[styles.tape, { width: maxTick * TICK_SPACING }, tapeStyle]}>
           {startTicks.map((startTick) => (
             <RulerSegment
               key={startTick}
@@ -142,5 +142,5 @@ export function Ruler({
 }
 
 const styles = StyleSheet.create({
-  tape: { position: 'absolute', top: 0, left: '50%', width: '100%', height: '100%' },
+  tape: { position: 'absolute', top: 0, left: '50%', height: '100%' },
 });

@@ -14,7 +14,7 @@ export const GOAL_DETAILS: Record<Goal, OptionDetails> = {
 };
 
 export const LEVEL_DETAILS: Record<Level, OptionDetails> = {
-  beginner: { icon: 'signal-cellular-1', description: 'New to lifting, or back after a break' },
+  beginner: { icon: 'signal-cellular-1', description: 'New, or back after a break' },
   intermediate: { icon: 'signal-cellular-2', description: 'I train most weeks' },
   advanced: { icon: 'signal-cellular-3', description: 'I have lifted for a year or more' },
 };

@@ -29,7 +29,6 @@ export function HiddenExercisesSheet({
       onClose={onClose}
       title="Hidden exercises"
       subtitle="Left out of new plans, swaps and warm-ups"
-      contentClassName="gap-2"
     >
       {exercises.length === 0 && (
         <EmptyState
@@ -42,7 +41,6 @@ export function HiddenExercisesSheet({
         <ListRow
           key={id}
           title={name}
-          className="bg-raised"
           leading={
             <ExerciseThumbnail animationKey={animationKey} character={character} size={48} />
           }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyOpacity, colors } from '@/constants/theme';
+import { applyOpacity, colors, durationsMs } from '@/constants/theme';
 
 import { Text } from './text';
 
@@ -30,51 +31,45 @@ export function Dialog({
   if (!isOpen) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        {/* A stray tap must not discard what the user typed into a form. */}
-        {!children && <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />}
-        <View
-          className="w-full max-w-[420px] shrink px-5"
-          style={{ marginTop: insets.top + 12, marginBottom: insets.bottom + 12 }}
-        >
+    // iOS drops a modal that is presented while another animates out, as when one dialog leads to
+    // the next. The modal therefore has no transition of its own, and its content fades in.
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Animated.View entering={FadeIn.duration(durationsMs.fast)} style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          {/* A stray tap must not discard what the user typed into a form. */}
+          {!children && <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />}
           <View
-            onAccessibilityEscape={onClose}
-            className="shrink gap-5 rounded-dialog border border-border bg-card p-5"
+            className="w-full max-w-[420px] shrink px-5"
+            style={{ marginTop: insets.top + 12, marginBottom: insets.bottom + 12 }}
           >
-            <ScrollView
-              className="grow-0"
-              contentContainerClassName="gap-4"
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
+            <View
+              onAccessibilityEscape={onClose}
+              className="shrink gap-5 rounded-dialog border border-border bg-card p-5"
             >
-              <View className="gap-2">
-                <Text role="heading" variant="mainTitle" className="text-[20px] leading-[26px]">
-                  {title}
-                </Text>
-                {message ? <Text className="text-[15px] leading-[22px]">{message}</Text> : null}
-              </View>
-              {children}
-            </ScrollView>
-            {actions ? <View className="gap-2">{actions}</View> : null}
+              <ScrollView
+                className="grow-0"
+                contentContainerClassName="gap-4"
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+              >
+                <View className="gap-2">
+                  <Text role="heading" variant="mainTitle" className="text-[20px] leading-[26px]">
+                    {title}
+                  </Text>
+                  {message ? <Text className="text-[15px] leading-[22px]">{message}</Text> : null}
+                </View>
+                {children}
+              </ScrollView>
+              {actions ? <View className="gap-2">{actions}</View> : null}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: applyOpacity(colors.inverse, 0.8),
-  },
+  backdrop: { flex: 1, backgroundColor: applyOpacity(colors.inverse, 0.8) },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
@@ -31,20 +31,27 @@ export function SwitchRow({
   }
 
   return (
-    <SettingsRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={handleValueChange}
-          hitSlop={12}
-          trackColor={{ false: colors.outline, true: colors.accent }}
-          thumbColor={colors.foreground}
-          ios_backgroundColor={colors.outline}
-        />
-      }
-    />
+    // The platform switch is under 44 pt high, so the whole row toggles it.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={isDisabled ? undefined : () => handleValueChange(!value)}
+      className="active:bg-raised"
+    >
+      <SettingsRow
+        {...rowProps}
+        trailing={
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            disabled={isDisabled}
+            onValueChange={handleValueChange}
+            trackColor={{ false: colors.outline, true: colors.accent }}
+            thumbColor={colors.foreground}
+            ios_backgroundColor={colors.outline}
+          />
+        }
+      />
+    </Pressable>
   );
 }
