@@ -7,6 +7,7 @@ import { PlanCard } from '@/components/home/plan-card';
 import { PlanDaysCard } from '@/components/home/plan-days-card';
 import { StockPlanSection } from '@/components/home/stock-plan-section';
 import { WeekStrip } from '@/components/home/week-strip';
+import { RoutineSection } from '@/components/routines/routine-section';
 import { Screen } from '@/components/ui/screen';
 
 export function HomeScreen(): ReactElement {
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
       <HomeBanner />
       <PlanCard />
       <PlanDaysCard />
+      <RoutineSection />
       <StockPlanSection />
       {/* Last, so that an ad that arrives late or never moves nothing. */}
       <HomeAd />

@@ -68,16 +68,14 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
             <>
               <Button
                 label="Replace my data"
-                size="small"
-                className="min-h-12"
+                size="medium"
                 isLoading={isRestoring}
                 onPress={() => void confirmRestore(step.backup)}
               />
               <Button
                 label="Cancel"
                 variant="outlined"
-                size="small"
-                className="min-h-12"
+                size="medium"
                 isDisabled={isRestoring}
                 onPress={closeDialog}
               />
@@ -93,7 +91,6 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
           title="Couldn’t restore"
           message={`${step.cause} Nothing on this phone has changed.`}
           onClose={closeDialog}
-          actions={<Button label="OK" size="small" className="min-h-12" onPress={closeDialog} />}
         />
       )}
     </>

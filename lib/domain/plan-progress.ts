@@ -71,11 +71,10 @@ export function reconcilePlan(plan: Plan, sessions: readonly Session[], today: L
   return advancePastRestDay(sessions.reduce(applySessionToPlan, plan), today);
 }
 
-/** Abandons every active plan but the one trained most recently, or else the earliest. */
+/** Abandons every active plan but the one with the most progress, or else the earliest. */
 export function keepOneActivePlan(plans: readonly Plan[]): Plan[] {
-  const getLastTrainingDate = (plan: Plan): LocalDate => plan.completions.at(-1)?.localDate ?? '';
   const [keptPlan] = plans
     .filter((plan) => plan.status === 'active')
-    .sort((left, right) => getLastTrainingDate(right).localeCompare(getLastTrainingDate(left)));
+    .sort((left, right) => right.currentDay - left.currentDay);
   return plans.map((plan) => (plan === keptPlan ? plan : abandonPlan(plan)));
 }

@@ -75,7 +75,10 @@ export const COLLECTION_CODECS: { [Name in CollectionName]: CollectionCodec<User
   routines: createListCodec(routineSchema, (routines) => routines),
   weightEntries: createListCodec(weightEntrySchema, normalizeWeightEntries),
   settings: settingsCodec,
-  entitlement: createSingletonCodec(entitlementSchema),
+  entitlement: {
+    ...createSingletonCodec(entitlementSchema),
+    merge: (earlier, later) => (later.lastCheckedAt >= earlier.lastCheckedAt ? later : earlier),
+  },
   checkpoint: createSingletonCodec(checkpointSchema.nullable()),
   profile: createSingletonCodec(profileSchema.nullable()),
 };
