@@ -99,7 +99,12 @@ export function CoachView({
   return (
     <View accessible role="img" aria-label={accessibilityLabel} className={className} style={style}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.content} onLayout={handleLayout}>
+        <View
+          testID="coach-content"
+          collapsable={false}
+          style={styles.content}
+          onLayout={handleLayout}
+        >
           {sizes && renderContent(sizes.view, sizes.surface)}
         </View>
       </GestureDetector>

@@ -28,9 +28,7 @@ export function NoMatches({ search }: { search: ExerciseSearch }): ReactElement 
     <EmptyState
       icon="magnify"
       title="No exercises found"
-      message={
-        isFiltered ? 'Try fewer filters.' : 'Check the spelling or try a muscle, like “chest”.'
-      }
+      message={isFiltered ? 'Try fewer filters.' : 'Check the spelling or try a muscle.'}
       action={
         isFiltered
           ? { label: 'Clear filters', onPress: () => updateFilters(CLEARED_FILTERS) }

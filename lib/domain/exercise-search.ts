@@ -71,7 +71,11 @@ function rankMatch({ name, aliases, keywords }: SearchEntry, queryWords: string[
   if (queryWords.length === 0) return MATCH_RANKS.name;
 
   const phrases = [name, ...aliases];
-  if (phrases.some((terms) => terms[0] === queryWords.join(''))) return MATCH_RANKS.wholePhrase;
+  // "Dumbbell hammer curl" is the whole phrase "Hammer Curl" plus a keyword.
+  const wholeQueries = [queryWords, queryWords.filter((word) => !keywords.includes(word))].map(
+    (words) => words.join(''),
+  );
+  if (phrases.some((terms) => wholeQueries.includes(terms[0]))) return MATCH_RANKS.wholePhrase;
   if (matchesWords(name, queryWords)) return MATCH_RANKS.name;
   if (aliases.some((terms) => matchesWords(terms, queryWords))) return MATCH_RANKS.alias;
   if (phrases.some((terms) => matchesWords([...terms, ...keywords], queryWords))) {

@@ -90,7 +90,7 @@ export function createCoachScene(
         renderer.setViewport(0, 0, width, height);
       }
 
-      stage.setPose(evaluator.evaluatePose(cycleCount, false));
+      stage.setPose(evaluator.evaluatePose(cycleCount));
       renderer.render(scene, camera);
     },
   };
