@@ -2,8 +2,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { dependencies } from '@/package.json';
-
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'assets/generated/licenses.json');
 
@@ -23,6 +21,10 @@ function readNotice(packageName: string): { name: string; license: string; text:
     .trim();
   return { name: packageName, license, text };
 }
+
+const { dependencies }: { dependencies: Record<string, string> } = JSON.parse(
+  readFileSync(path.join(ROOT_DIRECTORY, 'package.json'), 'utf8'),
+);
 
 writeFileSync(
   OUTPUT_PATH,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 
+import { AppLogo } from '@/components/brand/app-logo';
 import { LicenseList } from '@/components/settings/license-list';
-import { AppLogo } from '@/components/ui/app-logo';
 import { Card } from '@/components/ui/card';
 import { reportOpenFailure } from '@/components/ui/external-page';
 import { Screen } from '@/components/ui/screen';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RestoreButton } from '@/components/backup/restore-button';
+import { AppLogo } from '@/components/brand/app-logo';
 import { CoachView } from '@/components/coach/coach-view';
-import { AppLogo } from '@/components/ui/app-logo';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';

@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import PACKAGE_NOTICES from '@/assets/generated/licenses.json';
 import { Button } from '@/components/ui/button';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-
-type Notice = (typeof PACKAGE_NOTICES)[number];
+import { LICENSE_NOTICES, type LicenseNotice } from '@/lib/catalog/licenses';
 
 const ASSET_CREDITS = [
   { title: 'Coach characters', description: 'Built on MakeHuman assets · CC0' },
@@ -18,7 +16,7 @@ const ASSET_CREDITS = [
 
 export function LicenseList(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
+  const [openNotice, setOpenNotice] = useState<LicenseNotice | null>(null);
 
   return (
     <>
@@ -27,7 +25,7 @@ export function LicenseList(): ReactElement {
           <SettingsRow key={credit.title} {...credit} />
         ))}
         {isExpanded ? (
-          PACKAGE_NOTICES.map((notice) => (
+          LICENSE_NOTICES.map((notice) => (
             <SettingsRow
               key={notice.name}
               title={notice.name}
@@ -38,7 +36,7 @@ export function LicenseList(): ReactElement {
         ) : (
           <View className="py-1">
             <Button
-              label={`Show ${PACKAGE_NOTICES.length} open-source libraries`}
+              label={`Show ${LICENSE_NOTICES.length} open-source libraries`}
               variant="text"
               size="small"
               onPress={() => setIsExpanded(true)}
