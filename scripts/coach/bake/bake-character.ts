@@ -12,16 +12,16 @@ import type { MakeHumanSource } from './makehuman';
 import { SKIN_MATERIAL } from './materials';
 import { extractMesh, mergeMeshes, triangulateMesh, type Mesh, type Vertex } from './mesh';
 import { paintMuscleMasks } from './muscle-masks';
-import { addOutfit } from './outfit';
+import { addOutfit, createWaistField } from './outfit';
 import { createShoes } from './shoes';
 import { paintFace, paintSkin } from './skin-color';
-import { refineSkinWeights } from './skin-weights';
+import { bindHeelsToFeet, refineSkinWeights } from './skin-weights';
 import { STYLES, type Style } from './styles';
 import { subdivideMesh } from './subdivide';
 import { createSurface, separateMaterials } from './surface';
 
 /** Hair and eyes add about 2,500 triangles and are not decimated. */
-const TRIANGLE_BUDGETS = { head: 4400, hands: 2400, torsoAndLimbs: 12800, shoes: 2200 };
+const TRIANGLE_BUDGETS = { head: 5200, hands: 2500, torsoAndLimbs: 12200, shoes: 2200 };
 
 const getHeadWeight = createWeightField(/^head/);
 const getHandWeight = createWeightField(/^(wrist|finger)/);
@@ -34,11 +34,12 @@ function createBody(source: MakeHumanSource, { body, landmarks }: Figure, style:
   smoothChest(body, source, style);
   enhanceMuscleRelief(body, style);
   refineSkinWeights(body, landmarks);
+  bindHeelsToFeet(body, landmarks);
   smoothStrapArea(body, landmarks);
   const subdivided = triangulateMesh(subdivideMesh(body));
   bridgeSeat(subdivided, landmarks);
   paintFace(subdivided, landmarks, style);
-  paintMuscleMasks(subdivided, landmarks);
+
   return subdivided;
 }
 
@@ -61,13 +62,21 @@ function removeHiddenFaces(
 
 /** Separate budgets keep the face and fingers detailed, although their errors are small in meters. */
 async function decimateBody(body: Mesh): Promise<Mesh> {
-  const withHead = await decimateRegion(body, TRIANGLE_BUDGETS.head, isHead);
-  const withHands = await decimateRegion(withHead, TRIANGLE_BUDGETS.hands, isHand);
-  return decimateRegion(
-    withHands,
-    TRIANGLE_BUDGETS.torsoAndLimbs,
-    (vertex) => !isHead(vertex) && !isHand(vertex),
-  );
+  const withHead = await decimateRegion(body, {
+    triangleCount: TRIANGLE_BUDGETS.head,
+    priority: 'detail',
+    isInRegion: isHead,
+  });
+  const withHands = await decimateRegion(withHead, {
+    triangleCount: TRIANGLE_BUDGETS.hands,
+    priority: 'detail',
+    isInRegion: isHand,
+  });
+  return decimateRegion(withHands, {
+    triangleCount: TRIANGLE_BUDGETS.torsoAndLimbs,
+    priority: 'deformation',
+    isInRegion: (vertex) => !isHead(vertex) && !isHand(vertex),
+  });
 }
 
 export async function bakeCharacter(
@@ -85,10 +94,11 @@ export async function bakeCharacter(
 
   const surface = createSurface(removeHiddenFaces(body, landmarks, style), SKIN_MATERIAL);
   addOutfit(surface, landmarks, style);
+  paintMuscleMasks(surface, landmarks, createWaistField(landmarks, style));
 
   const character = mergeMeshes([
     await decimateBody(separateMaterials(surface)),
-    await decimateRegion(createShoes(figure.shoes, landmarks), TRIANGLE_BUDGETS.shoes),
+    await createShoes(figure.shoes, landmarks, TRIANGLE_BUDGETS.shoes),
     createHair(head, landmarks.eye, style),
     createEyes(head, landmarks.eye, style),
   ]);

@@ -67,7 +67,8 @@ function createEyebrow(head: Mesh, eye: Vector3, style: Style): Mesh {
         ],
         along,
       );
-      const centerY = eye.y + 0.0175 + browArch * Math.sin(Math.PI * 1.08 * along ** 1.25);
+      const centerY =
+        eye.y + 0.0188 - 0.001 * along + browArch * Math.sin(Math.PI * 1.08 * along ** 1.25);
       const origin = new Vector3(
         0.0105 + 0.043 * along,
         centerY + across * taper * browHalfHeight,

@@ -1,7 +1,7 @@
 import { createBorderDistanceField, smoothstep, type Field } from './fields';
 import { SKIN_MATERIAL, type Material } from './materials';
-import { updateNormals } from './mesh';
-import { fillHollows, smoothNormals } from './smoothing';
+import { getUsedVertices } from './mesh';
+import { fillHollows } from './smoothing';
 import { paintRegion, selectFaces, type Surface } from './surface';
 
 /** Width of the strip that becomes the step from the skin up to the cloth. */
@@ -16,7 +16,7 @@ export interface Garment {
   outline: Field[];
   /** More iterations span wider hollows and look looser. */
   drapeIterationCount: number;
-  /** Distance of the cloth above the draped shape. */
+  /** Distance of the cloth above the skin. */
   thickness: Field;
 }
 
@@ -29,14 +29,14 @@ export function addGarment(surface: Surface, garment: Garment): void {
   const rim = { color: garment.rimColor, gloss: material.gloss, isRim: true };
   paintRegion(surface, material, rim, [(vertex) => RIM_WIDTH - getBorderDistance(vertex)]);
 
+  // Offsetting first uses the body's smooth normals; recomputed ones are noisy along the cut.
   const cloth = selectFaces(surface, material);
-  fillHollows(cloth, garment.drapeIterationCount, (vertex) =>
-    smoothstep(2 * RIM_WIDTH, DRAPE_FADE_DISTANCE, getBorderDistance(vertex)),
-  );
-  updateNormals(surface);
-  smoothNormals(surface, 8);
-  for (const index of new Set(cloth.faces.flat())) {
-    const vertex = surface.vertices[index];
+  for (const vertex of getUsedVertices(cloth)) {
     vertex.position.addScaledVector(vertex.normal, garment.thickness(vertex));
   }
+
+  const getHemDistance = createBorderDistanceField(cloth);
+  fillHollows(cloth, garment.drapeIterationCount, (vertex) =>
+    smoothstep(RIM_WIDTH, DRAPE_FADE_DISTANCE, getHemDistance(vertex)),
+  );
 }

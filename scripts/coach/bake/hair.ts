@@ -165,6 +165,8 @@ export function createHair(head: Mesh, eye: Vector3, style: Style): Mesh {
     }),
   );
   const shell = createGridMesh(rows, 'tube');
+  // The last row collapses to a point, where the faces have no area to derive a normal from.
+  for (const { normal } of rows[rows.length - 1]) normal.copy(CROWN_DIRECTION);
   if (style.hair.cut === 'quiff') return shell;
   return mergeMeshes([shell, createBun(castRay(head, center, CROWN_DIRECTION), style.hair)]);
 }

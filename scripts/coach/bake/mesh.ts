@@ -104,8 +104,15 @@ export function getAreaVector(vertices: Vertex[], face: number[]): Vector3 {
   return c.clone().sub(a).cross(d.clone().sub(b)).multiplyScalar(0.5);
 }
 
+export function getUsedVertices({ vertices, faces }: Mesh): Vertex[] {
+  return [...new Set(faces.flat())].map((index) => vertices[index]);
+}
+
+/** Vertices that no face uses keep their normal. */
 export function updateNormals({ vertices, faces }: Mesh): void {
-  for (const vertex of vertices) vertex.normal.set(0, 0, 0);
+  for (const face of faces) {
+    for (const index of face) vertices[index].normal.set(0, 0, 0);
+  }
   for (const face of faces) {
     const areaVector = getAreaVector(vertices, face);
     for (const index of face) vertices[index].normal.add(areaVector);

@@ -9,6 +9,7 @@ import type { Mesh } from './mesh';
 /** The hip-to-shoulder height at which the torso ellipses are specified. */
 const REFERENCE_TORSO_HEIGHT = 0.455;
 const BAND_SOFTNESS = 0.09;
+const TRUNK_MASK_NAMES: MuscleMaskName[] = ['abs', 'obliques', 'back', 'lowerBack'];
 
 type Facing = 'front' | 'back' | 'all';
 
@@ -51,7 +52,7 @@ function createTorsoMask(
     const distance = Math.hypot((x - centerX) / radiusX, (y - hip.y - centerY) / radiusY);
     const forwardComponent = (z - shoulder.z) / 0.08;
     return (
-      smoothstep(1.1, 0.65, distance) *
+      smoothstep(1.2, 0.55, distance) *
       getFacingLevel(facing, forwardComponent) *
       smoothstep(0.6, 0.2, getArmWeight(vertex))
     );
@@ -70,11 +71,11 @@ function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
     biceps: createLimbMask(upperArm, getArmWeight, [0.4, 0.9], 'front'),
     triceps: createLimbMask(upperArm, getArmWeight, [0.3, 0.88], 'back'),
     forearms: createLimbMask(new Line3(elbow, wrist), getArmWeight, [0.1, 0.7], 'all'),
-    chest: createTorsoMask(landmarks, [0.085, 0.385, 0.1, 0.08], 'front'),
-    abs: createTorsoMask(landmarks, [0, 0.17, 0.08, 0.15], 'front'),
-    obliques: createTorsoMask(landmarks, [0.135, 0.16, 0.06, 0.11], 'all'),
-    back: createTorsoMask(landmarks, [0.095, 0.32, 0.115, 0.16], 'back'),
-    lowerBack: createTorsoMask(landmarks, [0, 0.14, 0.08, 0.09], 'back'),
+    chest: createTorsoMask(landmarks, [0.05, 0.39, 0.125, 0.08], 'front'),
+    abs: createTorsoMask(landmarks, [0, 0.19, 0.095, 0.14], 'front'),
+    obliques: createTorsoMask(landmarks, [0.135, 0.19, 0.07, 0.11], 'all'),
+    back: createTorsoMask(landmarks, [0.03, 0.34, 0.17, 0.16], 'back'),
+    lowerBack: createTorsoMask(landmarks, [0, 0.17, 0.1, 0.1], 'back'),
     glutes: createTorsoMask(landmarks, [0.09, -0.02, 0.115, 0.1], 'back'),
     quads: createLimbMask(thigh, getLegWeight, [0.27, 0.87], 'front'),
     hamstrings: createLimbMask(thigh, getLegWeight, [0.3, 0.88], 'back'),
@@ -82,9 +83,15 @@ function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
   };
 }
 
-export function paintMuscleMasks(body: Mesh, landmarks: Landmarks): void {
+export function paintMuscleMasks(body: Mesh, landmarks: Landmarks, getWaistHeight: Field): void {
   const fields = createMaskFields(landmarks);
   for (const vertex of body.vertices) {
-    vertex.masks.set(MUSCLE_MASK_NAMES.map((name) => fields[name](vertex)));
+    // The lower tips of the trunk masks would show as spots on the bottoms.
+    const trunkLevel = smoothstep(0, 0.015, getWaistHeight(vertex));
+    vertex.masks.set(
+      MUSCLE_MASK_NAMES.map(
+        (name) => fields[name](vertex) * (TRUNK_MASK_NAMES.includes(name) ? trunkLevel : 1),
+      ),
+    );
   }
 }

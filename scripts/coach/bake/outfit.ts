@@ -12,7 +12,7 @@ import {
 import type { Landmarks } from './figure';
 import { addGarment } from './garment';
 import type { Material } from './materials';
-import type { Mesh } from './mesh';
+import { getUsedVertices, type Mesh } from './mesh';
 import { blurDepth } from './smoothing';
 import { ACCENT_COLOR, DARK_ACCENT_COLOR, type Style } from './styles';
 import { paintRegion, selectFaces, type Surface } from './surface';
@@ -34,7 +34,7 @@ function createTrim(color: string): Material {
 }
 
 /** Height above the waistline, which sits lower at the front than at the back. */
-function createWaistField({ hip }: Landmarks, style: Style): Field {
+export function createWaistField({ hip }: Landmarks, style: Style): Field {
   return ({ position }) => position.y - (hip.y + style.bottoms.waistHeight - 0.1 * position.z);
 }
 
@@ -65,9 +65,8 @@ function createNecklineField({ neck }: Landmarks, top: Style['top']): Field {
 
 /** Blurs the front of the top, then restores the volume that the blur takes away. */
 function roundChest(cloth: Mesh, getFrontAmount: Field, { top }: Style): void {
-  blurDepth(cloth, 0.024, getFrontAmount);
-  for (const index of new Set(cloth.faces.flat())) {
-    const vertex = cloth.vertices[index];
+  blurDepth(cloth, 0.022, getFrontAmount);
+  for (const vertex of getUsedVertices(cloth)) {
     vertex.position.z += top.chestPadding * getFrontAmount(vertex);
   }
 }
@@ -90,7 +89,7 @@ function addTop(surface: Surface, landmarks: Landmarks, style: Style): void {
     ],
     drapeIterationCount: 200,
     thickness: (vertex) =>
-      isTank ? 0.004 + 0.008 * smoothstep(0.28, 0.08, getHemHeight(vertex)) : 0.003,
+      isTank ? 0.004 + 0.006 * smoothstep(0.28, 0.08, getHemHeight(vertex)) : 0.003,
   });
 
   const cloth = selectFaces(surface, material);
@@ -169,7 +168,8 @@ function addSocks(surface: Surface, { ankle }: Landmarks): void {
     rimColor: SOCK_COLOR,
     outline: [({ position }) => ankle.y + 0.05 - position.y],
     drapeIterationCount: 0,
-    thickness: () => 0.002,
+    // Inside the shoe the sock shrinks, so that the heel cannot poke through.
+    thickness: ({ position }) => 0.002 - 0.0095 * smoothstep(ankle.y + 0.035, ankle.y, position.y),
   });
 }
 

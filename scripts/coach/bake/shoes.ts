@@ -2,10 +2,12 @@ import { Box3 } from 'three';
 
 import { SURFACE_GLOSS } from '@/lib/coach/character';
 
+import { decimateRegion } from './decimate';
 import { getLeftPosition, interpolateTable, type Field } from './fields';
 import type { Landmarks } from './figure';
 import type { Material } from './materials';
 import { extractMesh, getNeighbors, triangulateMesh, type Mesh } from './mesh';
+import { bindHeelsToFeet } from './skin-weights';
 import { ACCENT_COLOR } from './styles';
 import { subdivideMesh } from './subdivide';
 import { createSurface, paintRegion, separateMaterials } from './surface';
@@ -32,11 +34,16 @@ function removeSocks(source: Mesh): Mesh {
 }
 
 /** Smooths the source shoes and paints a sole, a heel panel and laces on them. */
-export function createShoes(source: Mesh, { ankle, toe }: Landmarks): Mesh {
+export async function createShoes(
+  source: Mesh,
+  landmarks: Landmarks,
+  triangleCount: number,
+): Promise<Mesh> {
+  const { ankle, toe } = landmarks;
   const surface = createSurface(triangulateMesh(subdivideMesh(removeSocks(source))), UPPER);
   const { min, max } = new Box3().setFromPoints(surface.vertices.map(({ position }) => position));
-  // Subdivision shrinks the sole away from the floor.
-  for (const { position } of surface.vertices) position.y -= min.y;
+
+  bindHeelsToFeet(surface, landmarks);
 
   const length = max.z - min.z;
   const getLengthFraction: Field = ({ position }) => (position.z - min.z) / length;
@@ -64,16 +71,16 @@ export function createShoes(source: Mesh, { ankle, toe }: Landmarks): Mesh {
 
   paintRegion(surface, UPPER, ACCENT, [
     createBelowField([
-      [0, 0.05],
-      [0.7, 0.035],
-      [1, 0.075],
+      [0, 0.075],
+      [0.7, 0.045],
+      [1, 0.085],
     ]),
   ]);
   paintRegion(surface, UPPER, MIDSOLE, [
     createBelowField([
-      [0, 0.13],
-      [0.7, 0.09],
-      [1, 0.11],
+      [0, 0.145],
+      [0.7, 0.1],
+      [1, 0.12],
     ]),
   ]);
   paintRegion(surface, UPPER, ACCENT, [
@@ -87,5 +94,13 @@ export function createShoes(source: Mesh, { ankle, toe }: Landmarks): Mesh {
   for (const fraction of LACE_FRACTIONS) {
     paintRegion(surface, TONGUE, MIDSOLE, createSpanFields(fraction - 0.014, fraction + 0.014));
   }
-  return separateMaterials(surface);
+
+  const shoes = await decimateRegion(separateMaterials(surface), {
+    triangleCount,
+    priority: 'detail',
+  });
+  // Subdivision and decimation both shrink the sole away from the floor.
+  const soleY = Math.min(...shoes.vertices.map(({ position }) => position.y));
+  for (const { position } of shoes.vertices) position.y -= soleY;
+  return shoes;
 }

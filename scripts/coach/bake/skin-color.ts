@@ -20,7 +20,7 @@ export function paintSkin(body: Mesh, source: MakeHumanSource, style: Style): vo
     const distances = readTarget(source, targetName).map((displacement) => displacement.length());
     const maxDistance = Math.max(...distances);
     body.vertices.forEach(({ color }, index) =>
-      color.lerp(lipColor, smoothstep(0.2, 0.6, distances[index] / maxDistance)),
+      color.lerp(lipColor, smoothstep(0.3, 0.6, distances[index] / maxDistance)),
     );
   }
 }
@@ -37,7 +37,7 @@ export function paintFace(body: Mesh, { eye }: Landmarks, style: Style): void {
     );
 
     const eyeballClearance = position.distanceTo(eye) - EYEBALL_RADIUS;
-    const lashOpacity = 0.25 + 0.7 * smoothstep(-0.003, 0.001, position.y - eye.y);
+    const lashOpacity = 0.15 + 0.8 * smoothstep(-0.003, 0.001, position.y - eye.y);
     vertex.color.lerp(
       LASH_COLOR,
       lashOpacity * smoothstep(lashWidth + 0.001, lashWidth - 0.001, eyeballClearance),

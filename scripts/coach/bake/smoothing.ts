@@ -72,24 +72,6 @@ export function smoothWeights(mesh: Mesh, iterationCount: number, factorField: F
   }
 }
 
-/** Averages normals over neighbors, which removes the noise that thin triangles add along a cut. */
-export function smoothNormals(mesh: Mesh, iterationCount: number): void {
-  const activeVertices = findActiveVertices(mesh, () => 1);
-  for (let iteration = 0; iteration < iterationCount; iteration++) {
-    const results = activeVertices.map(({ index, neighbors }) =>
-      neighbors
-        .reduce(
-          (sum, neighbor) => sum.add(mesh.vertices[neighbor].normal),
-          mesh.vertices[index].normal.clone(),
-        )
-        .normalize(),
-    );
-    activeVertices.forEach(({ index }, activeIndex) =>
-      mesh.vertices[index].normal.copy(results[activeIndex]),
-    );
-  }
-}
-
 /** An area-weighted Gaussian blur of z. Unlike neighbor averaging, it ignores the mesh density. */
 export function blurDepth(mesh: Mesh, sigma: number, factorField: Field): void {
   const areas = getVertexAreas(mesh);

@@ -38,7 +38,7 @@ export const STYLES: Record<CharacterId, Style> = {
   male: {
     body: { reliefGain: 0.7, reliefShading: 55, chestDomeRadius: 0.028, chestDomeHeight: 0.002 },
     skin: { color: '#D39A74', lipColor: '#BC7A64', blushOpacity: 0.1, lashWidth: 0.0022 },
-    eyes: { irisColor: '#6B4526', browColor: '#33251F', browHalfHeight: 0.0038, browArch: 0.004 },
+    eyes: { irisColor: '#6B4526', browColor: '#33251F', browHalfHeight: 0.0038, browArch: 0.0036 },
     hair: {
       cut: 'quiff',
       color: '#2B201B',
@@ -69,12 +69,12 @@ export const STYLES: Record<CharacterId, Style> = {
       armholeDepth: 0.135,
       chestPadding: 0.002,
     },
-    bottoms: { cut: 'shorts', color: '#3A4973', waistHeight: 0.06 },
+    bottoms: { cut: 'shorts', color: '#3A4973', waistHeight: 0.078 },
   },
   female: {
     body: { reliefGain: 0.15, reliefShading: 25, chestDomeRadius: 0.047, chestDomeHeight: 0.003 },
     skin: { color: '#E3AD8B', lipColor: '#CF6A68', blushOpacity: 0.2, lashWidth: 0.0034 },
-    eyes: { irisColor: '#62603A', browColor: '#4A2D1E', browHalfHeight: 0.0027, browArch: 0.0055 },
+    eyes: { irisColor: '#62603A', browColor: '#4A2D1E', browHalfHeight: 0.0027, browArch: 0.0045 },
     hair: {
       cut: 'bun',
       color: '#46291A',
@@ -101,7 +101,7 @@ export const STYLES: Record<CharacterId, Style> = {
       neckBackDepth: 0.05,
       armholeWidth: 0.038,
       armholeDepth: 0.105,
-      chestPadding: 0.008,
+      chestPadding: 0.011,
     },
     bottoms: { cut: 'leggings', color: '#3F4D7C', waistHeight: 0.135 },
   },
