@@ -19,7 +19,9 @@ const WEIGHTS = {
   dumbbell: 4,
   keyLiftDumbbell: 6,
   keyLiftTemplateUse: 2,
-  goal: 5,
+  timedOrHighMet: 5,
+  repsMode: 5,
+  compoundLift: 12,
   bodyweightLevelBelow: -5,
   dumbbellLevelBelow: -1,
   priorUse: -2,
@@ -44,10 +46,15 @@ export interface ExerciseUsage {
   lastDayIndex: number;
 }
 
-function suitsGoal(exercise: Exercise, goal: Goal): boolean {
-  if (goal === 'loseWeight') return exercise.mode === 'timed' || exercise.met >= HIGH_MET;
-  if (goal === 'gainStrength') return isCompound(exercise);
-  return exercise.mode === 'reps';
+function scoreGoal(exercise: Exercise, goal: Goal): number {
+  switch (goal) {
+    case 'loseWeight':
+      return exercise.mode === 'timed' || exercise.met >= HIGH_MET ? WEIGHTS.timedOrHighMet : 0;
+    case 'buildMuscle':
+      return exercise.mode === 'reps' ? WEIGHTS.repsMode : 0;
+    case 'gainStrength':
+      return isCompound(exercise) ? WEIGHTS.compoundLift : 0;
+  }
 }
 
 /** The part of the score that is constant throughout a plan. */
@@ -58,8 +65,7 @@ export function scorePreference(exercise: Exercise, preferences: Preferences): n
   let score = levelWeight * countLevelsBelow(exercise, preferences.level);
   if (isDumbbell) score += WEIGHTS.dumbbell;
   if (preferences.templateUseCounts.has(exercise.id)) score += WEIGHTS.templateExercise;
-  if (suitsGoal(exercise, preferences.goal)) score += WEIGHTS.goal;
-  return score;
+  return score + scoreGoal(exercise, preferences.goal);
 }
 
 function isDirect(exercise: Exercise, slot: Slot): boolean {

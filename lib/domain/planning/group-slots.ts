@@ -34,7 +34,7 @@ const KEY_LIFT_COUNTS: Record<MuscleGroup, number> = {
   back: 1,
   chest: 1,
   shoulders: 1,
-  arms: 2,
+  arms: 1,
   abs: 0,
 };
 
@@ -81,12 +81,14 @@ export const createFocusSlot: SlotFactory = (group, slotIndex, position) => {
 
 /** Reverses all but legs and back on odd variants, so that a full day omits no group twice. */
 function orderGroups(groups: readonly MuscleGroup[], variantIndex: number): MuscleGroup[] {
-  const leadingGroups = groups.filter((group) => group === 'legs' || group === 'back');
+  const leadingGroups: MuscleGroup[] = groups.filter(
+    (group) => group === 'legs' || group === 'back',
+  );
   const otherGroups = groups.filter((group) => !leadingGroups.includes(group));
   return [...leadingGroups, ...(variantIndex % 2 === 0 ? otherGroups : otherGroups.reverse())];
 }
 
-/** Gives each group one slot in turn. Legs start with two, for a squat and a hinge. */
+/** Gives each group one slot a turn, direct work first. Legs start with a squat and a hinge. */
 export function distributeSlots(
   groups: readonly MuscleGroup[],
   slotCount: number,
@@ -96,9 +98,13 @@ export function distributeSlots(
   const orderedGroups = orderGroups(groups, position.variantIndex);
   const slots = groups.includes('legs') ? [createSlot('legs', 0, position)] : [];
   for (let turnIndex = 0; turnIndex < slotCount; turnIndex += 1) {
-    for (const group of orderedGroups) {
-      slots.push(createSlot(group, group === 'legs' ? turnIndex + 1 : turnIndex, position));
-    }
+    const turnSlots = orderedGroups.map((group) =>
+      createSlot(group, group === 'legs' ? turnIndex + 1 : turnIndex, position),
+    );
+    slots.push(
+      ...turnSlots.filter((slot) => slot.involvement === 'primary'),
+      ...turnSlots.filter((slot) => slot.involvement !== 'primary'),
+    );
   }
   return slots.slice(0, slotCount);
 }
