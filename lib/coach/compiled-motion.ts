@@ -34,15 +34,19 @@ export interface FloorBounds {
   maxZ: number;
 }
 
-/** A channel that never changes, or its value at each keyframe. */
+/** A channel that never changes, or its successive values. */
 export type Track = number | number[];
 
 /** The solved keyframes of one cycle. Only the pose evaluator reads them. */
 export interface CompiledKeyframes {
   /** Ascending fractions of the cycle, starting at 0. */
   times: number[];
-  /** In the order of `channels.ts`, as integers in the unit that it gives each channel. */
-  tracks: Track[];
+  /** Per time, an index into the values of `poseTracks`; holds and reversals repeat an index. */
+  poseIndices: number[];
+  /** In the order of `channels.ts`, as integers in the scale that it gives each channel. */
+  poseTracks: Track[];
+  /** The correction channels at each time of `getCorrectionTimes`. */
+  correctionTracks: Track[];
 }
 
 /** One motion solved for one character. Lengths are meters: +x is left, +y up, +z forward. */
