@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { applyOpacity, colors } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { getCurrentSet, type PlayerState } from '@/lib/domain/workout/player-state';
 import {
   formatItemPosition,
@@ -11,8 +11,6 @@ import {
   getRoundSets,
 } from '@/lib/domain/workout/set-labels';
 import type { WorkoutSet } from '@/lib/domain/workout/workout-sets';
-
-import { getPhaseColor } from './phase-color';
 
 interface PlayerHeaderProps {
   title: string;
@@ -33,12 +31,12 @@ export function PlayerHeader({
   const currentSet = getCurrentSet(state);
 
   function getSegmentColor(set: WorkoutSet): string {
-    if (set === currentSet) return applyOpacity(getPhaseColor(state.phase), 0.55);
+    if (set === currentSet) return state.phase === 'rest' ? colors.warning : colors.foreground;
     return set.isFinished ? colors.accent : colors.track;
   }
 
   return (
-    <View className="gap-2 px-4 pb-1 pt-2">
+    <View className="gap-2 px-4 pt-2">
       <View aria-hidden className="flex-row gap-1">
         {getRoundSets(state).map((set) => (
           <View

@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClasses } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
+import { applyOpacity, colors } from '@/constants/theme';
 import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
 import { getExercise } from '@/lib/catalog/exercises';
 import type { ExercisePerformance } from '@/lib/domain/loads/exercise-history';
@@ -19,6 +21,8 @@ import { PlayerControls } from './player-controls';
 import { PlayerCounter } from './player-counter';
 import { PlayerTip } from './player-tip';
 import { isCorrectable, SetCorrection } from './set-correction';
+
+const REST_GLOW = [applyOpacity(colors.warning, 0.24), applyOpacity(colors.warning, 0)] as const;
 
 const SPACING_CLASSES: Record<PlayerSize, string> = {
   compact: 'pb-2.5 pt-3.5',
@@ -56,10 +60,8 @@ export function PlayerPanel({
   const setIndex = state.setIndex - 1;
 
   return (
-    <View
-      className={state.phase === 'rest' ? 'bg-warning/14' : 'bg-card'}
-      style={{ paddingBottom: insets.bottom }}
-    >
+    <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
+      {state.phase === 'rest' && <LinearGradient colors={REST_GLOW} style={styles.restGlow} />}
       <PhaseTimeBar controller={controller} />
       <View className={mergeClasses('px-4', SPACING_CLASSES[size])}>
         <ExerciseHeading state={state} history={history} />
@@ -90,3 +92,5 @@ export function PlayerPanel({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ restGlow: { ...StyleSheet.absoluteFill, bottom: '40%' } });

@@ -29,9 +29,9 @@ export function PlayerStage({ controller, children }: PlayerStageProps): ReactEl
         speed={state.pacing.speed}
         getElapsedSeconds={controller.getMotionSeconds}
         isMirrored={isMirrored}
-        className="flex-1"
+        className="mx-2 flex-1"
       />
-      <View className="absolute left-4 top-1 items-start" style={{ pointerEvents: 'box-none' }}>
+      <View className="absolute left-4 top-2 items-start" style={{ pointerEvents: 'box-none' }}>
         {children}
       </View>
     </View>

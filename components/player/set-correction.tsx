@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ValueStepper } from '@/components/ui/value-stepper';
 import { useLoadUnit } from '@/hooks/use-load-unit';
 import { useSelectableLoadsKg } from '@/hooks/use-selectable-loads';
 import { getExercise } from '@/lib/catalog/exercises';
 import { convertLoadFromKg } from '@/lib/domain/loads/load-units';
 import { findHeavierLoadKg, findLighterLoadKg } from '@/lib/domain/loads/owned-loads';
 import type { LoggedSet } from '@/lib/domain/session';
-
-import { ValueStepper } from './value-stepper';
 
 interface SetCorrectionProps {
   set: LoggedSet;

@@ -2,12 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CoachCover } from '@/components/coach/coach-cover';
+import { LitCover } from '@/components/plan/lit-cover';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/constants/labels';
 import { applyOpacity, colors } from '@/constants/theme';
-import { useStore } from '@/hooks/use-store';
 import type { Session } from '@/lib/domain/session';
 
 import { Confetti } from './confetti';
@@ -25,7 +24,6 @@ function formatIncompleteReason({ incompleteReason, sets, totalSets = 0 }: Sessi
 }
 
 export function SessionHero({ session }: { session: Session }): ReactElement {
-  const character = useStore(({ settings }) => settings.coachCharacter);
   const isComplete = session.status === 'complete';
   const color = isComplete ? colors.accent : colors.warning;
 
@@ -35,7 +33,7 @@ export function SessionHero({ session }: { session: Session }): ReactElement {
       style={{ borderColor: applyOpacity(color, 0.35) }}
     >
       <LinearGradient
-        colors={[applyOpacity(color, 0.02), applyOpacity(color, 0.24)]}
+        colors={[applyOpacity(color, 0.02), applyOpacity(color, 0.16)]}
         start={{ x: 0, y: 0.2 }}
         end={{ x: 1, y: 0.8 }}
         style={StyleSheet.absoluteFill}
@@ -52,8 +50,8 @@ export function SessionHero({ session }: { session: Session }): ReactElement {
           </Text>
           <Text className="font-medium">{session.title}</Text>
         </View>
-        <CoachCover
-          character={character}
+        <LitCover
+          color={color}
           cover={isComplete ? 'celebrate' : 'standing'}
           className="my-3 w-[36%]"
         />

@@ -2,6 +2,7 @@ import { type RefObject, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useAction, useStore } from '@/hooks/use-store';
+import { useUnits } from '@/hooks/use-units';
 import { parseWeightInput } from '@/lib/domain/measurement-input';
 import type { Units } from '@/lib/domain/profile';
 import type { WeightEntry } from '@/lib/domain/weight-entry';
@@ -26,7 +27,7 @@ export function useWeightDraft(
   onSettled: () => void,
 ): WeightDraft {
   const today = useStore((state) => state.today);
-  const units = useStore(({ profile }) => profile?.units ?? 'metric');
+  const units = useUnits();
   const entry = useStore(({ weightEntries }) => weightEntries.find(({ date }) => date === today));
   const saveEntry = useAction(saveWeightEntry);
   const [text, setText] = useState('');
