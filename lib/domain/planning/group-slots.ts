@@ -46,7 +46,7 @@ export interface DayPosition {
 }
 
 /** Returns a group's slot at `slotIndex`; lower indexes are more important. */
-export type SlotFactory = (group: MuscleGroup, slotIndex: number, position: DayPosition) => Slot;
+type SlotFactory = (group: MuscleGroup, slotIndex: number, position: DayPosition) => Slot;
 
 export const createDirectSlot: SlotFactory = (group, slotIndex, position) => {
   const sequence = PATTERN_SEQUENCES[group];
