@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LitCover } from '@/components/plan/lit-cover';
 import { mergeClasses } from '@/components/ui/class-names';
@@ -12,13 +12,19 @@ import { GENDERS } from '@/lib/domain/profile';
 
 import { StepLayout, type StepProps } from './step-layout';
 
+/** Relative to the window width. In a taller tile the wider character would be drawn shorter. */
+const MAX_TILE_HEIGHT_RATIO = 1.05;
+
 export function GenderStep({ draft, onChange }: StepProps): ReactElement {
+  const { width } = useWindowDimensions();
+
   return (
-    <StepLayout title="Who’s training?" subtitle="This picks your starting plan and your coach.">
+    <StepLayout title="Who’s training?" subtitle="This picks your plan and your coach.">
       <View
         role="radiogroup"
         aria-label="Gender"
-        className="max-h-[480px] min-h-[240px] grow flex-row gap-3"
+        className="my-auto min-h-[240px] grow flex-row gap-3"
+        style={{ maxHeight: width * MAX_TILE_HEIGHT_RATIO }}
       >
         {GENDERS.map((gender) => {
           const isSelected = draft.gender === gender;
@@ -39,7 +45,7 @@ export function GenderStep({ draft, onChange }: StepProps): ReactElement {
                 character={gender}
                 cover="standing"
                 color={isSelected ? colors.accent : colors.outline}
-                className="flex-1"
+                className="-mx-3 flex-1"
               />
               <View className="flex-row items-center justify-between">
                 <Text variant="rowTitle" className="shrink">

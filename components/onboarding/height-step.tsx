@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { CoachCover } from '@/components/coach/coach-cover';
 import { HEIGHT_INCH_RANGE, type HeightInput } from '@/lib/domain/measurement-input';
 import { HEIGHT_CM_RANGE, type Units } from '@/lib/domain/profile';
 import { parseDraftHeight, setDraftHeight } from '@/lib/domain/profile-draft';
@@ -10,6 +8,7 @@ import { CM_PER_INCH, formatHeight, INCHES_PER_FOOT } from '@/lib/domain/units';
 import { LargeNumberInput } from './large-number-input';
 import { MeasurementLayout, type MeasurementStepProps } from './measurement-layout';
 import { Ruler, type RulerScale } from './ruler';
+import { StepFigure } from './step-figure';
 import { StepLayout } from './step-layout';
 
 const SCALES: Record<Units, RulerScale> = {
@@ -46,15 +45,11 @@ export function HeightStep(props: MeasurementStepProps): ReactElement {
 
   return (
     <StepLayout title="How tall are you?" subtitle="Slide the ruler, or tap the number to type.">
-      {/* Takes only the space that the controls leave, and grows with the height. */}
-      <View className="grow-[8]">
-        <CoachCover
-          character={draft.gender}
-          cover="standing"
-          className="absolute inset-x-0 bottom-0"
-          style={{ height: `${50 + (50 * heightCm) / HEIGHT_CM_RANGE.max}%` }}
-        />
-      </View>
+      <StepFigure
+        character={draft.gender}
+        cover="standing"
+        scale={0.5 + (0.5 * heightCm) / HEIGHT_CM_RANGE.max}
+      />
       <MeasurementLayout
         {...props}
         inputs={

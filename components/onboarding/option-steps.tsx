@@ -12,11 +12,20 @@ import { LEVELS, STRAIN_TAGS } from '@/lib/domain/exercise';
 import { GOALS } from '@/lib/domain/profile';
 import { toggleMember } from '@/lib/domain/profile-draft';
 
+import { StepFigure } from './step-figure';
 import { StepLayout, type StepProps } from './step-layout';
+
+const GOAL_COVERS = { loseWeight: 'abs', buildMuscle: 'arms', gainStrength: 'legs' } as const;
+const LEVEL_COVERS = {
+  beginner: 'standing',
+  intermediate: 'shoulders',
+  advanced: 'fullBody',
+} as const;
 
 export function GoalStep({ draft, onChange }: StepProps): ReactElement {
   return (
     <StepLayout title="What’s your goal?" subtitle="It decides the kind of sets you’ll do.">
+      <StepFigure character={draft.gender} cover={GOAL_COVERS[draft.goal]} />
       {GOALS.map((goal) => (
         <OptionCard
           key={goal}
@@ -33,7 +42,8 @@ export function GoalStep({ draft, onChange }: StepProps): ReactElement {
 
 export function LevelStep({ draft, onChange }: StepProps): ReactElement {
   return (
-    <StepLayout title="What’s your level?" subtitle="If in doubt, go lower. Every day gets harder.">
+    <StepLayout title="What’s your level?" subtitle="If in doubt, go lower. It builds daily.">
+      <StepFigure character={draft.gender} cover={LEVEL_COVERS[draft.level]} />
       {LEVELS.map((level) => (
         <OptionCard
           key={level}
@@ -51,7 +61,8 @@ export function LevelStep({ draft, onChange }: StepProps): ReactElement {
 
 export function LimitationsStep({ draft, onChange }: StepProps): ReactElement {
   return (
-    <StepLayout title="Anything to avoid?" subtitle="Optional. Your plan leaves these moves out.">
+    <StepLayout title="Anything to avoid?" subtitle="Optional. We’ll leave these moves out.">
+      <StepFigure character={draft.gender} cover="rest" />
       {STRAIN_TAGS.map((tag) => (
         <OptionCard
           key={tag}

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseThumbnail } from '@/components/coach/exercise-thumbnail';
-import { formatItem } from '@/components/plan/day-presentation';
+import { formatItem, getWholeMinutes } from '@/components/plan/day-presentation';
 import { LitCover } from '@/components/plan/lit-cover';
 import { ProfileTags } from '@/components/profile/profile-tags';
 import { ListRow } from '@/components/ui/list-row';
@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { GOAL_LABELS } from '@/constants/labels';
 import { useAppStore, useStore } from '@/hooks/use-store';
 import { EXERCISES, getExercise } from '@/lib/catalog/exercises';
-import { PLAN_DAY_COUNT } from '@/lib/domain/plan';
+import { type DayTemplate, PLAN_DAY_COUNT } from '@/lib/domain/plan';
 import type { ProfileDraft } from '@/lib/domain/profile-draft';
 import { FALLBACK_WEIGHT_KG } from '@/lib/domain/workout/calories';
 import { createWorkout } from '@/lib/domain/workout/create-workout';
@@ -33,8 +33,7 @@ export function PlanStep({ draft }: { draft: ProfileDraft }): ReactElement {
     [keptPlan, store, draft],
   );
 
-  const minutesByDay = plan.days.map(({ rest, items }) => {
-    if (rest) return 0;
+  function estimateMinutes({ items }: DayTemplate): number {
     const workout = createWorkout(items, {
       isPlanDay: true,
       exercises: EXERCISES,
@@ -42,8 +41,9 @@ export function PlanStep({ draft }: { draft: ProfileDraft }): ReactElement {
       profile: draft,
     });
     const options = { ...workout, getExercise, pacing: settings, weightKg: FALLBACK_WEIGHT_KG };
-    return estimateWorkout(items, options).durationSec / 60;
-  });
+    return getWholeMinutes(estimateWorkout(items, options).durationSec);
+  }
+
   const workoutCount = plan.days.filter(({ rest }) => !rest).length;
   const [firstDay] = plan.days;
 
@@ -70,7 +70,11 @@ export function PlanStep({ draft }: { draft: ProfileDraft }): ReactElement {
           </View>
           <LitCover character={draft.gender} cover="celebrate" className="h-28 w-20" />
         </View>
-        <VolumeChart minutesByDay={minutesByDay} />
+        <VolumeChart
+          days={plan.days}
+          firstDayMinutes={estimateMinutes(firstDay)}
+          lastDayMinutes={estimateMinutes(plan.days[PLAN_DAY_COUNT - 1])}
+        />
       </MainCard>
       {!keptPlan && (
         <View className="gap-2">

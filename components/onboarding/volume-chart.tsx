@@ -3,40 +3,53 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { applyOpacity, colors } from '@/constants/theme';
+import type { DayTemplate } from '@/lib/domain/plan';
+import { scaleAmount } from '@/lib/domain/planning/volume';
 
 const CHART_HEIGHT = 84;
+const REST_BAR_HEIGHT = 4;
 
 interface VolumeChartProps {
-  /** One value per plan day; 0 is a rest day. */
-  minutesByDay: readonly number[];
+  days: readonly DayTemplate[];
+  firstDayMinutes: number;
+  lastDayMinutes: number;
 }
 
-export function VolumeChart({ minutesByDay }: VolumeChartProps): ReactElement {
-  const maxMinutes = Math.max(...minutesByDay);
-  const firstLabel = `Day 1 · ${Math.round(minutesByDay[0])} min`;
-  const lastLabel = `Day ${minutesByDay.length} · ${Math.round(minutesByDay[minutesByDay.length - 1])} min`;
+/** Bars show the growth of each amount over day 1; day totals would also vary by exercise. */
+export function VolumeChart({
+  days,
+  firstDayMinutes,
+  lastDayMinutes,
+}: VolumeChartProps): ReactElement {
+  const finalPercent = scaleAmount(100, days.length);
+  const growthLabel = `+${finalPercent - 100}% reps and holds`;
+  const firstLabel = `Day 1 · ${firstDayMinutes} min`;
+  const lastLabel = `Day ${days.length} · ${lastDayMinutes} min`;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Workout length from ${firstLabel} to ${lastLabel}`}
+      aria-label={`${growthLabel} from ${firstLabel} to ${lastLabel}`}
       className="gap-2"
     >
+      <Text variant="label" className="-mb-4 text-accent">
+        {growthLabel}
+      </Text>
       <View className="flex-row items-end gap-[3px]" style={{ height: CHART_HEIGHT }}>
-        {minutesByDay.map((minutes, index) => (
-          <View
-            key={index}
-            className="flex-1 rounded-[3px]"
-            style={{
-              height: Math.max(4, (minutes / maxMinutes) * CHART_HEIGHT),
-              backgroundColor:
-                minutes === 0
-                  ? colors.warning
-                  : applyOpacity(colors.accent, 0.55 + (0.45 * index) / minutesByDay.length),
-            }}
-          />
-        ))}
+        {days.map(({ dayIndex, rest }) => {
+          const fraction = scaleAmount(100, dayIndex) / finalPercent;
+          return (
+            <View
+              key={dayIndex}
+              className="flex-1 rounded-[3px]"
+              style={{
+                height: rest ? REST_BAR_HEIGHT : fraction * CHART_HEIGHT,
+                backgroundColor: rest ? colors.warning : applyOpacity(colors.accent, fraction),
+              }}
+            />
+          );
+        })}
       </View>
       <View className="flex-row justify-between">
         <Text variant="caption">{firstLabel}</Text>

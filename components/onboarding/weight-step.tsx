@@ -32,7 +32,7 @@ export function WeightStep(props: MeasurementStepProps): ReactElement {
   const weightKg = weight.isValid ? weight.value : (draft.weightKg ?? WEIGHT_KG_RANGE.min);
 
   return (
-    <StepLayout title="And your weight?" subtitle="For calories and BMI. It stays on this phone.">
+    <StepLayout title="And your weight?" subtitle="Used only for calories and BMI.">
       <MeasurementLayout
         {...props}
         inputs={

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RestoreButton } from '@/components/backup/restore-button';
 import { AppLogo } from '@/components/brand/app-logo';
@@ -12,6 +12,8 @@ import type { Gender } from '@/lib/domain/profile';
 
 import { RecoveryNotice } from './recovery-notice';
 
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+
 interface WelcomeStepProps {
   character: Gender;
   onStart: () => void;
@@ -20,6 +22,8 @@ interface WelcomeStepProps {
 
 export function WelcomeStep({ character, onStart, onSkip }: WelcomeStepProps): ReactElement {
   const isRecovery = useStore((state) => state.storageIssues.length > 0);
+  const titleVariant =
+    useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE ? 'mainTitle' : 'screenTitle';
 
   return (
     <Screen
@@ -46,18 +50,18 @@ export function WelcomeStep({ character, onStart, onSkip }: WelcomeStepProps): R
       }
     >
       <CoachView
-        animationKey="dumbbell-biceps-curl"
+        animationKey="curl-to-press"
         character={character}
-        accessibilityLabel="Your coach doing dumbbell curls"
+        accessibilityLabel="Your coach lifting a pair of dumbbells"
         className="-mx-5 min-h-[140px] grow"
       />
-      <Text role="heading" variant="screenTitle" className="text-center">
+      <Text role="heading" variant={titleVariant} className="text-center">
         {isRecovery ? (
           'Welcome back'
         ) : (
           <>
             One pair of dumbbells.{'\n'}
-            <Text variant="screenTitle" className="text-accent">
+            <Text variant={titleVariant} className="text-accent">
               Thirty days.
             </Text>
           </>
@@ -67,7 +71,7 @@ export function WelcomeStep({ character, onStart, onSkip }: WelcomeStepProps): R
         <RecoveryNotice />
       ) : (
         <Text className="text-center text-secondary">
-          A plan built around you, and a coach who shows every move. No account needed.
+          A plan built around you, and a coach who shows every move.
         </Text>
       )}
     </Screen>

@@ -21,9 +21,9 @@ export const LEVEL_DETAILS: Record<Level, OptionDetails> = {
 
 export const LIMITATION_DETAILS: Record<StrainTag, OptionDetails> = {
   jumping: { icon: 'shoe-sneaker', description: 'Quiet and low impact' },
-  kneeLoad: { icon: 'seat-legroom-normal', description: 'No deep knee bends or lunges' },
-  wristLoad: { icon: 'hand-back-right', description: 'No body weight on your hands' },
-  overhead: { icon: 'human-handsup', description: 'No lifting above your head' },
+  kneeLoad: { icon: 'seat-legroom-normal', description: 'No deep knee bends' },
+  wristLoad: { icon: 'hand-back-right', description: 'No leaning on hands' },
+  overhead: { icon: 'human-handsup', description: 'No lifts above the head' },
 };
 
 export const UNITS_OPTIONS = [

@@ -21,7 +21,7 @@ export function CoachSettings(): ReactElement {
   return (
     <SettingsGroup title="Coach">
       <CoachView
-        animationKey="dumbbell-biceps-curl"
+        animationKey="lateral-raise"
         character={character}
         speed={speed}
         accessibilityLabel={`Preview of the ${character} coach`}

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { useAction, useStore } from '@/hooks/use-store';
+import { useUnits } from '@/hooks/use-units';
 import { findExercise } from '@/lib/catalog/exercises';
 import type { OwnedDumbbells } from '@/lib/domain/settings';
 import { setUnits } from '@/lib/store/actions/settings';
@@ -23,7 +24,7 @@ export function TrainingSettings(): ReactElement {
   const navigation = useNavigation();
   const ownedDumbbells = useStore((state) => state.settings.ownedDumbbells);
   const hiddenExerciseIds = useStore((state) => state.settings.hiddenExerciseIds);
-  const units = useStore((state) => state.profile?.units ?? 'metric');
+  const units = useUnits();
   const changeUnits = useAction(setUnits);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hiddenExercises = hiddenExerciseIds.flatMap((id) => findExercise(id) ?? []);
