@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CoachPanel } from '@/components/premium/coach-panel';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { colors, levelColors, muscleColors } from '@/constants/theme';
+import { colors, levelColors } from '@/constants/theme';
 import { usePremiumAccess } from '@/hooks/use-premium-access';
 import type { CoverName } from '@/lib/catalog/cover-names';
 import { EXERCISES } from '@/lib/catalog/exercises';
@@ -60,7 +60,7 @@ function ExercisesPromotion(): ReactElement {
       title={`${premiumCount} more exercises`}
       message="New ways to use the dumbbells you own."
       cover="arms"
-      color={muscleColors.shoulders}
+      color={colors.info}
     />
   );
 }

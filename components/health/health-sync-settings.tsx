@@ -66,7 +66,7 @@ function HealthQueueRow({ queuedCount }: { queuedCount: number }): ReactElement 
       icon="sync"
       iconColor={colors.warning}
       title={`${formatCount(queuedCount, 'workout')} waiting to sync`}
-      description={`${platformName} couldn’t be reached. Tap to try now, or it will sync when you next open Pairlift.`}
+      description={`${platformName} didn’t respond. Tap to try again now.`}
       trailing={isPushing ? <ActivityIndicator color={colors.accent} /> : undefined}
       onPress={isPushing ? undefined : handleRetry}
     />

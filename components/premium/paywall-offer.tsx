@@ -29,7 +29,7 @@ export function PaywallOffer(): ReactElement {
   return (
     <>
       <CoachPanel cover="portrait">
-        <Text variant="cardTitle">Train without limits</Text>
+        <Text variant="cardTitle">Unlock it all</Text>
         <PremiumBenefits />
       </CoachPanel>
       {productsState.status === 'loading' && (

@@ -17,7 +17,7 @@ import { WeekdayPicker } from './weekday-picker';
 const DELIVERY_FOOTNOTE = Platform.select({
   android:
     'One reminder a day at most. Android may deliver it late unless you allow “Alarms & reminders” for Pairlift in the system settings.',
-  default: 'One reminder a day at most, and never a second nudge.',
+  default: 'You’ll get one reminder a day at most.',
 });
 
 export function ReminderSettings(): ReactElement {
@@ -39,7 +39,7 @@ export function ReminderSettings(): ReactElement {
         <SwitchRow
           icon="bell-outline"
           title="Workout reminders"
-          description="On the days you train"
+          description="On the days you choose"
           value={remindersEnabled || isRequesting}
           isDisabled={isRequesting}
           onChange={handleToggle}
@@ -79,7 +79,10 @@ function ReminderTimeRow(): ReactElement {
     <SettingsRow
       icon="clock-outline"
       title="Time"
-      value={parseTimeOfDay(reminderTime).toLocaleTimeString([], { timeStyle: 'short' })}
+      value={parseTimeOfDay(reminderTime).toLocaleTimeString([], {
+        hour: 'numeric',
+        minute: '2-digit',
+      })}
       onPress={() => setIsPickerOpen(!isPickerOpen)}
     >
       {isPickerOpen && <TimePicker time={reminderTime} onChange={saveTime} onClose={closePicker} />}
