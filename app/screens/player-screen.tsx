@@ -6,11 +6,11 @@ import { WorkoutSaved } from '@/components/player/workout-saved';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { usePlayerController } from '@/hooks/player/use-player-controller';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
 import { useAction } from '@/hooks/use-store';
 import { beginWorkout } from '@/lib/store/actions/workout';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): ReactElement {
   const controller = usePlayerController(route.params.source);

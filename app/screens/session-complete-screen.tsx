@@ -15,6 +15,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { useSessionCompleteAd } from '@/hooks/use-session-complete-ad';
 import { useStore } from '@/hooks/use-store';
+import { findNewRecords } from '@/lib/domain/loads/records';
 
 export function SessionCompleteScreen({
   navigation,
@@ -26,6 +27,10 @@ export function SessionCompleteScreen({
   const earlierSessions = useMemo(
     () => sessions.filter(({ id }) => id !== sessionId),
     [sessions, sessionId],
+  );
+  const records = useMemo(
+    () => (session ? findNewRecords(session, earlierSessions) : []),
+    [session, earlierSessions],
   );
   const plan = useStore(({ plans }) => plans.find(({ id }) => id === session?.planId));
   const isPlanFinished = plan?.status === 'completed';
@@ -63,13 +68,13 @@ export function SessionCompleteScreen({
         />
       }
     >
-      <SessionHero session={session} />
+      <SessionHero session={session} recordCount={records.length} />
       <SessionStats session={session} />
       {plan && plan.status !== 'abandoned' && <PlanProgressCard plan={plan} session={session} />}
       <FeelingCard session={session} />
       <WeightCard draft={weightDraft} inputRef={weightInputRef} />
       <LastSetCard session={session} />
-      <RecordsCard session={session} earlierSessions={earlierSessions} />
+      <RecordsCard records={records} />
       {session.sets.length > 0 && (
         <WorkSummaryCard session={session} earlierSessions={earlierSessions} />
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { mergeClasses } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
@@ -18,10 +19,13 @@ import {
 import { getCurrentSet, isLeadIn, type PlayerState } from '@/lib/domain/workout/player-state';
 import { formatSetTarget } from '@/lib/domain/workout/set-labels';
 
-const NAME_CLASSES: Record<PlayerSize, string> = {
-  compact: 'shrink text-center text-[20px] leading-[26px]',
-  regular: 'shrink text-center text-[24px] leading-[30px]',
-  tall: 'shrink text-center text-[28px] leading-[34px]',
+/** Longer names use a smaller font, because a second line would resize the coach. */
+const MAX_FULL_SIZE_NAME_LENGTH = 21;
+
+const NAME_CLASSES: Record<PlayerSize, { short: string; long: string }> = {
+  compact: { short: 'text-[22px] leading-[26px]', long: 'text-[17px] leading-[26px]' },
+  regular: { short: 'text-[26px] leading-[32px]', long: 'text-[20px] leading-[32px]' },
+  tall: { short: 'text-[28px] leading-[34px]', long: 'text-[22px] leading-[34px]' },
 };
 
 interface ExerciseHeadingProps {
@@ -36,6 +40,8 @@ export function ExerciseHeading({ state, history }: ExerciseHeadingProps): React
   const unit = useLoadUnit();
   const set = getCurrentSet(state);
   const { id, name, dumbbellCount, muscleGroups } = getExercise(set.exerciseId);
+  const nameClassName =
+    NAME_CLASSES[size][name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'long' : 'short'];
 
   function formatContext(): string {
     if (isLeadIn(state)) return `Up next · ${formatSetTarget(set, state.pacing)}`;
@@ -51,7 +57,13 @@ export function ExerciseHeading({ state, history }: ExerciseHeadingProps): React
         className="-my-2 min-h-11 flex-row items-center justify-center gap-1.5 py-2"
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: id })}
       >
-        <Text variant="screenTitle" maxFontSizeMultiplier={1.2} className={NAME_CLASSES[size]}>
+        <Text
+          variant="screenTitle"
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={mergeClasses('shrink', nameClassName)}
+        >
           {name}
         </Text>
         <Icon name="information-outline" size={20} color={colors.secondary} />

@@ -29,7 +29,7 @@ export function LoadSheet({ set, onSelect, onClose }: LoadSheetProps): ReactElem
     <Sheet
       isOpen
       title={`Load in ${unit}`}
-      subtitle={`${getExercise(set.exerciseId).name} · weight of one dumbbell`}
+      subtitle={`Per dumbbell · ${getExercise(set.exerciseId).name}`}
       onClose={onClose}
     >
       <View role="radiogroup" className="-m-1 flex-row flex-wrap">

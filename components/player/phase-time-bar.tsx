@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
 import type { PlayerSnapshot } from '@/lib/domain/workout/player-cues';
 import { getCurrentSet, getPhaseDurationMs } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 import { getPhaseColor } from './phase-color';
 

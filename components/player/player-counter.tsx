@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/constants/labels';
 import { colors } from '@/constants/theme';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
 import { formatClockTime } from '@/lib/domain/workout/duration-format';
 import type { PlayerSnapshot } from '@/lib/domain/workout/player-cues';
 import { getCurrentSet } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 import { getPhaseColor } from './phase-color';
 

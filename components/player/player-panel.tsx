@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClasses } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
 import { applyOpacity, colors } from '@/constants/theme';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
 import { getExercise } from '@/lib/catalog/exercises';
 import type { ExercisePerformance } from '@/lib/domain/loads/exercise-history';
 import type { LoggedSet } from '@/lib/domain/session';
 import { createLoggedSet } from '@/lib/domain/workout/create-session';
 import { getCurrentSet, isLeadIn, type PlayerState } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 import { ExerciseHeading } from './exercise-heading';
 import { PhaseBadge } from './phase-badge';

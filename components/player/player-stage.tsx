@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseDemonstration } from '@/components/exercise/exercise-demonstration';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
 import { useStore } from '@/hooks/use-store';
 import { getExercise } from '@/lib/catalog/exercises';
 import { getCurrentSet, isPaused } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 interface PlayerStageProps {
   controller: PlayerController;
@@ -31,7 +31,7 @@ export function PlayerStage({ controller, children }: PlayerStageProps): ReactEl
         isMirrored={isMirrored}
         className="mx-2 flex-1"
       />
-      <View className="absolute left-4 top-2 items-start" style={{ pointerEvents: 'box-none' }}>
+      <View className="absolute left-4 top-2 gap-2" style={{ pointerEvents: 'box-none' }}>
         {children}
       </View>
     </View>

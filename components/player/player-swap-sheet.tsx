@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { SwapSheet } from '@/components/plan/swap-sheet';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { useActivePlan } from '@/hooks/use-active-plan';
 import { useAction } from '@/hooks/use-store';
 import type { Exercise } from '@/lib/domain/exercise';
 import { getCurrentSet, type PlayerState } from '@/lib/domain/workout/player-state';
 import { getMainSets } from '@/lib/domain/workout/workout-sets';
 import { createReplacement } from '@/lib/store/actions/workout';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 interface PlayerSwapSheetProps {
   controller: PlayerController;

@@ -6,9 +6,9 @@ import { mergeClasses } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { colors, durationsMs } from '@/constants/theme';
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { usePlayerSize } from '@/hooks/player/use-player-size';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 interface PlayerTipProps {
   controller: PlayerController;

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { PlayerController } from '@/hooks/player/player-controller';
 import { useExerciseHistory } from '@/hooks/player/use-exercise-history';
 import { usePlayerClock } from '@/hooks/player/use-player-clock';
 import { usePlayerOverlay } from '@/hooks/player/use-player-overlay';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
 import { getCurrentSet, isPaused } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
 import { LoadSheet } from './load-sheet';
 import { getMainControl } from './player-controls';

@@ -1,35 +1,21 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
-import { formatCount } from '@/constants/labels';
 import { colors } from '@/constants/theme';
 import { useLoadUnit } from '@/hooks/use-load-unit';
 import { getExercise } from '@/lib/catalog/exercises';
 import { formatLoggedSet } from '@/lib/domain/loads/exercise-history';
-import { findNewRecords } from '@/lib/domain/loads/records';
-import type { Session } from '@/lib/domain/session';
+import type { PersonalRecord } from '@/lib/domain/loads/records';
 
-interface RecordsCardProps {
-  session: Session;
-  earlierSessions: readonly Session[];
-}
-
-export function RecordsCard({ session, earlierSessions }: RecordsCardProps): ReactElement | null {
+export function RecordsCard({ records }: { records: PersonalRecord[] }): ReactElement | null {
   const unit = useLoadUnit();
-  const records = useMemo(
-    () => findNewRecords(session, earlierSessions),
-    [session, earlierSessions],
-  );
   if (records.length === 0) return null;
 
   return (
-    <Card
-      title={formatCount(records.length, 'new record')}
-      className="border-warning/35 bg-warning/8"
-    >
+    <Card title="Personal bests" className="border-warning/35">
       {records.map(({ set, previousBestSet }) => {
         const { name, dumbbellCount } = getExercise(set.exerciseId);
         return (

@@ -23,7 +23,12 @@ function formatIncompleteReason({ incompleteReason, sets, totalSets = 0 }: Sessi
     : `You stopped early, after ${finishedSets}. Your time and calories still count.`;
 }
 
-export function SessionHero({ session }: { session: Session }): ReactElement {
+interface SessionHeroProps {
+  session: Session;
+  recordCount: number;
+}
+
+export function SessionHero({ session, recordCount }: SessionHeroProps): ReactElement {
   const isComplete = session.status === 'complete';
   const color = isComplete ? colors.accent : colors.warning;
 
@@ -40,11 +45,19 @@ export function SessionHero({ session }: { session: Session }): ReactElement {
       />
       <View className="min-h-[184px] flex-row gap-2 pl-5 pr-3">
         <View className="flex-1 justify-center gap-2 py-5">
-          <Tag
-            label={isComplete ? 'Well done' : 'Every set helps'}
-            icon={isComplete ? 'check-decagram' : 'progress-check'}
-            color={color}
-          />
+          {recordCount > 0 ? (
+            <Tag
+              label={formatCount(recordCount, 'new record')}
+              icon="trophy"
+              color={colors.warning}
+            />
+          ) : (
+            <Tag
+              label={isComplete ? 'Well done' : 'Every set helps'}
+              icon={isComplete ? 'check-decagram' : 'progress-check'}
+              color={color}
+            />
+          )}
           <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.1}>
             {formatHeadline(session)}
           </Text>

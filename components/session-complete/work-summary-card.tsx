@@ -45,13 +45,13 @@ function MetricRow({ metric, session, previousSession }: MetricRowProps): ReactE
       aria-label={`${label}: ${format(value)}${changeText}`}
       className="flex-row items-center gap-2.5"
     >
-      <Text className="flex-1">{label}</Text>
+      <Text className="min-w-16">{label}</Text>
       {previousValue > 0 && (
         <View>
           <Tag label={change} color={isHigher ? colors.success : colors.secondary} />
         </View>
       )}
-      <Text variant="cardTitle" isTabular className="min-w-9 text-right">
+      <Text variant="cardTitle" isTabular className="flex-1 text-right">
         {format(value)}
       </Text>
     </View>

@@ -4,8 +4,8 @@ import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { isPaused } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
 
+import type { PlayerController } from './player-controller';
 import { usePlayerSnapshot } from './use-player-snapshot';
 
 /** Bounds how late a transition is shown. Recorded times do not depend on it. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { WorkoutSource } from '@/lib/domain/workout-source';
 import { createInitialCheckpoint } from '@/lib/store/actions/workout';
-import { createPlayerController, type PlayerController } from '@/lib/store/player-controller';
 
 import { useAppStore } from '../use-store';
+import { createPlayerController, type PlayerController } from './player-controller';
 
 /**
  * Starts `source`, or without it reopens the stored checkpoint, paused. Returns null when there is

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { isPaused } from '@/lib/domain/workout/player-state';
-import type { PlayerController } from '@/lib/store/player-controller';
+
+import type { PlayerController } from './player-controller';
 
 export type PlayerOverlay =
   { kind: 'quit' } | { kind: 'swap' } | { kind: 'load'; setIndex: number };

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { PlayerSnapshot } from '@/lib/domain/workout/player-cues';
-import type { PlayerController } from '@/lib/store/player-controller';
+
+import type { PlayerController } from './player-controller';
 
 /** Select a `readout` field only in the component that shows it: they change every second. */
 export function usePlayerSnapshot<Selection>(
