@@ -1,14 +1,14 @@
 // Usage: npm run coach:strips -- [--camera 90,5] [--times 0,0.25,0.5] [--large] [animationKey…]
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import type { CameraAngle } from '@/lib/coach/scene/framing';
 
-import { listCompiledKeys, readCompiledMotion } from './media/inputs';
+import { prepareMotions } from './media/prepare-motions';
 import { runWithRenderHost } from './media/render-host';
 import { createStrip, groupIntoSheets } from './media/strip-layout';
+import { readCompiledFile } from './motion/motion-files';
 
 const OUTPUT_DIRECTORY = 'output/strips';
 
@@ -40,11 +40,10 @@ async function renderStrips(): Promise<void> {
     isLarge: values.large,
   };
 
-  execFileSync('npm', ['run', '-s', 'coach:compile', '--', ...positionals], { stdio: 'inherit' });
-  const keys = positionals.length > 0 ? positionals : listCompiledKeys();
+  const keys = prepareMotions(positionals);
   const strips = keys.map((key) => ({
     key,
-    ...createStrip(key, readCompiledMotion(key), options),
+    ...createStrip(key, readCompiledFile(key), options),
   }));
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

@@ -13,6 +13,7 @@ export interface MatLayout {
 }
 
 export interface StageLayout {
+  isFloorWork: boolean;
   mat: MatLayout;
   wallHeight: number;
   /** Extreme points of the body, dumbbells and support object over the whole loop. */
@@ -24,22 +25,32 @@ export const WALL_WIDTH = 0.9;
 export const WALL_THICKNESS = 0.05;
 
 const MIN_WALL_HEIGHT = 1.1;
+const MAX_FLOOR_WORK_HEIGHT = 1.15;
 const MAT_MARGIN = 0.1;
 const MIN_MAT_HALF_SIZE = 0.33;
 const MAT_CORNER_RADIUS = 0.07;
 const MIN_DISC_RADIUS = 0.4;
-const MAX_DISC_RADIUS = 0.56;
+const MAX_DISC_RADIUS = 0.66;
+/** A stride or a lying body gets a rectangle, even where a disc would enclose it. */
+const MAX_DISC_HALF_LENGTH = 0.36;
 const DISC_POINT_COUNT = 16;
 
 type StagedMotion = Pick<CompiledMotion, 'framingPoints' | 'floorBounds' | 'supportObject'>;
 
 export function calculateStageLayout(motion: StagedMotion): StageLayout {
   const bodyPoints = groupPoints(motion.framingPoints);
-  const wallHeight = Math.max(MIN_WALL_HEIGHT, ...bodyPoints.map(([, y]) => y + 0.05));
+  const bodyHeight = Math.max(...bodyPoints.map(([, y]) => y));
+  const wallHeight = Math.max(MIN_WALL_HEIGHT, bodyHeight + 0.05);
   const support = motion.supportObject;
   const supportPoints = support ? listSupportPoints(support, wallHeight) : [];
-  const mat = calculateMatLayout(expandBounds(motion.floorBounds, supportPoints));
+  // Floor work gets a mat as long as the body, including the limbs that stay in the air.
+  const isFloorWork = bodyHeight <= MAX_FLOOR_WORK_HEIGHT;
+  const centerLinePoints = isFloorWork ? bodyPoints.map(([, , z]): Point => [0, 0, z]) : [];
+  const mat = calculateMatLayout(
+    expandBounds(motion.floorBounds, [...supportPoints, ...centerLinePoints]),
+  );
   return {
+    isFloorWork,
     mat,
     wallHeight,
     subjectPoints: [...bodyPoints, ...supportPoints],
@@ -95,7 +106,7 @@ function calculateMatLayout({ minX, maxX, minZ, maxZ }: FloorBounds): MatLayout 
   const halfWidth = (maxX - minX) / 2;
   const halfLength = (maxZ - minZ) / 2;
   const radius = Math.max(MIN_DISC_RADIUS, Math.hypot(halfWidth, halfLength) + MAT_MARGIN);
-  if (radius <= MAX_DISC_RADIUS) {
+  if (radius <= MAX_DISC_RADIUS && halfLength <= MAX_DISC_HALF_LENGTH) {
     return { ...center, halfWidth: radius, halfLength: radius, cornerRadius: radius };
   }
   return {

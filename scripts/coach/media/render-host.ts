@@ -9,8 +9,13 @@ import { build } from 'esbuild';
 import { CHARACTER_IDS } from '@/lib/coach/character';
 import { CHROMIUM_WEBGL_ARGUMENTS, findChromiumPath } from '@/scripts/chromium';
 
-import { readCharacter } from './inputs';
+import { readCharacterFile } from '../motion/character-model';
 import { FRAMES_PATH, type Shot, type Strip } from './render-protocol';
+
+// ANGLE_BACKEND selects a GPU or another software rasterizer, such as `gl-egl` or `metal`.
+const CHROMIUM_ARGUMENTS = process.env.ANGLE_BACKEND
+  ? [`--use-angle=${process.env.ANGLE_BACKEND}`, '--enable-gpu', '--ignore-gpu-blocklist']
+  : CHROMIUM_WEBGL_ARGUMENTS;
 
 /** One headless Chromium that runs the app's scene. Await each call before making the next. */
 export interface RenderHost {
@@ -28,7 +33,7 @@ export async function runWithRenderHost(task: (host: RenderHost) => Promise<void
     response.writeHead(200, { 'content-type': 'text/html' }).end();
   });
   const [browser, script] = await Promise.all([
-    chromium.launch({ executablePath: findChromiumPath(), args: CHROMIUM_WEBGL_ARGUMENTS }),
+    chromium.launch({ executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS }),
     bundleRenderPage(),
   ]);
 
@@ -39,7 +44,7 @@ export async function runWithRenderHost(task: (host: RenderHost) => Promise<void
     for (const character of CHARACTER_IDS) {
       await page.evaluate(({ id, file }) => window.renderPage.loadCharacter(id, file), {
         id: character,
-        file: readCharacter(character),
+        file: readCharacterFile(character),
       });
     }
 
