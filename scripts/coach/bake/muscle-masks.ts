@@ -8,7 +8,8 @@ import type { Mesh } from './mesh';
 
 /** The hip-to-shoulder height at which the torso ellipses are specified. */
 const REFERENCE_TORSO_HEIGHT = 0.455;
-const BAND_SOFTNESS = 0.09;
+const LIMB_MASK_HALF_ANGLE = Math.PI * 0.55;
+const FACING_DIRECTIONS = { front: new Vector3(0, 0, 1), back: new Vector3(0, 0, -1) };
 const TRUNK_MASK_NAMES: MuscleMaskName[] = ['abs', 'obliques', 'back', 'lowerBack'];
 
 type Facing = 'front' | 'back' | 'all';
@@ -21,7 +22,7 @@ function getFacingLevel(facing: Facing, forwardComponent: number): number {
   return smoothstep(-0.3, 0.4, facing === 'front' ? forwardComponent : -forwardComponent);
 }
 
-/** A band between two fractions of the bone's length, on one side of it. */
+/** A soft oval between two fractions of the bone's length, on one side of it. */
 function createLimbMask(
   bone: Line3,
   limbWeight: Field,
@@ -32,10 +33,12 @@ function createLimbMask(
     const position = getLeftPosition(vertex);
     const fraction = bone.closestPointToPointParameter(position, false);
     const radial = position.sub(bone.at(fraction, new Vector3())).normalize();
-    const band =
-      smoothstep(start - BAND_SOFTNESS, start + BAND_SOFTNESS, fraction) *
-      smoothstep(end + BAND_SOFTNESS, end - BAND_SOFTNESS, fraction);
-    return band * getFacingLevel(facing, radial.z) * smoothstep(0.4, 0.8, limbWeight(vertex));
+    const along = (2 * fraction - start - end) / (end - start);
+    const around =
+      facing === 'all' ? 0 : radial.angleTo(FACING_DIRECTIONS[facing]) / LIMB_MASK_HALF_ANGLE;
+    return (
+      smoothstep(1.4, 0.7, Math.hypot(along, around)) * smoothstep(0.4, 0.8, limbWeight(vertex))
+    );
   };
 }
 
@@ -77,7 +80,7 @@ function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
     back: createTorsoMask(landmarks, [0.03, 0.34, 0.17, 0.16], 'back'),
     lowerBack: createTorsoMask(landmarks, [0, 0.17, 0.1, 0.1], 'back'),
     glutes: createTorsoMask(landmarks, [0.09, -0.02, 0.115, 0.1], 'back'),
-    quads: createLimbMask(thigh, getLegWeight, [0.27, 0.87], 'front'),
+    quads: createLimbMask(thigh, getLegWeight, [0.2, 0.88], 'front'),
     hamstrings: createLimbMask(thigh, getLegWeight, [0.3, 0.88], 'back'),
     calves: createLimbMask(new Line3(knee, ankle), getLegWeight, [0.12, 0.6], 'back'),
   };
