@@ -87,7 +87,7 @@ function DayEditor({ day, onBack }: { day: DayTemplate; onBack: () => void }): R
         isOpen={isConfirmingReset}
         title={`Reset day ${dayIndex}?`}
         message="Your changes to this day are replaced with the plan’s original exercises."
-        confirmLabel="Reset"
+        confirmLabel="Reset day"
         isDestructive
         onConfirm={confirmReset}
         onCancel={() => setIsConfirmingReset(false)}

@@ -3,17 +3,16 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PersonalBestSummary, ProgressChart } from '@/components/reports/exercise-progress-summary';
-import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
-import { formatDayLabel } from '@/components/reports/report-labels';
+import { formatDayLabel, formatLargeCount } from '@/components/reports/report-labels';
 import { SetList } from '@/components/reports/set-list';
 import { useSetFormatter } from '@/components/reports/use-set-formatter';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
-import { formatCount } from '@/constants/labels';
 import { useExerciseHistory } from '@/hooks/use-exercise-history';
 import { useStore } from '@/hooks/use-store';
 import { findExercise } from '@/lib/catalog/exercises';
@@ -51,7 +50,7 @@ export function ExerciseProgressScreen({
       header={
         <ScreenHeader
           title={findExercise(exerciseId)?.name ?? 'Other exercise'}
-          subtitle={formatCount(history.length, 'workout')}
+          subtitle={formatLargeCount(history.length, 'workout')}
           onBack={navigation.goBack}
         />
       }

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { PersonalBestRow } from '@/components/reports/personal-best-row';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TextField } from '@/components/ui/text-field';

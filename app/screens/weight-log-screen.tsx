@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
+import { formatLargeCount } from '@/components/reports/report-labels';
 import { WeightRow } from '@/components/reports/weight-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { formatCount } from '@/constants/labels';
 import { useStore } from '@/hooks/use-store';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -32,7 +32,7 @@ export function WeightLogScreen({ navigation }: ScreenProps<'WeightLog'>): React
       header={
         <ScreenHeader
           title="Weight log"
-          subtitle={formatCount(entries.length, 'entry', 'entries')}
+          subtitle={formatLargeCount(entries.length, 'entry', 'entries')}
           onBack={navigation.goBack}
           trailing={
             <IconButton icon="plus" variant="tinted" aria-label="Add weight" onPress={addWeight} />

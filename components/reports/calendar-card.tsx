@@ -4,26 +4,23 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useRestDates } from '@/hooks/use-rest-dates';
 import { useStore } from '@/hooks/use-store';
 import type { LocalDate } from '@/lib/domain/local-date';
-import { getMonthStart, getMonthStatuses } from '@/lib/domain/reports/calendar-month';
+import { getMonthActivities, getMonthStart } from '@/lib/domain/reports/calendar-month';
 import { getSessionDateRange } from '@/lib/domain/reports/session-dates';
 import type { Session } from '@/lib/domain/session';
 
-import { CalendarLegendMark, type DayMarking } from './calendar-day';
+import { CalendarLegend } from './calendar-day';
 import { MonthCalendar } from './month-calendar';
 import { formatDayLabel } from './report-labels';
 import { SessionRow } from './session-row';
-
-const STATUS_MARKINGS: Record<Session['status'], DayMarking> = {
-  complete: { marked: true, accessibilityLabel: 'workout complete' },
-  incomplete: { inactive: true, accessibilityLabel: 'workout incomplete' },
-};
 
 export function CalendarCard(): ReactElement {
   const navigation = useNavigation();
   const sessions = useStore((state) => state.sessions);
   const today = useStore((state) => state.today);
+  const restDates = useRestDates();
   // Until the user chooses otherwise, both follow `today` across midnight.
   const [chosenMonthStart, setChosenMonthStart] = useState<LocalDate>();
   const [chosenDate, setChosenDate] = useState<LocalDate>();
@@ -32,9 +29,9 @@ export function CalendarCard(): ReactElement {
 
   const dateRange = useMemo(() => getSessionDateRange(sessions, today), [sessions, today]);
   const markings = useMemo(() => {
-    const statuses = [...getMonthStatuses(sessions, monthStart)];
-    return Object.fromEntries(statuses.map(([date, status]) => [date, STATUS_MARKINGS[status]]));
-  }, [sessions, monthStart]);
+    const activities = [...getMonthActivities(sessions, restDates, monthStart)];
+    return Object.fromEntries(activities.map(([date, activity]) => [date, { activity }]));
+  }, [sessions, restDates, monthStart]);
 
   return (
     <Card
@@ -50,15 +47,13 @@ export function CalendarCard(): ReactElement {
         onSelectDate={setChosenDate}
         markings={markings}
       />
-      <View aria-hidden className="flex-row items-center justify-center gap-1.5">
-        <CalendarLegendMark isFilled />
-        <Text variant="caption" className="mr-3">
-          Complete
-        </Text>
-        <CalendarLegendMark isFilled={false} />
-        <Text variant="caption">Incomplete</Text>
-      </View>
-      <DaySessions date={selectedDate} today={today} sessions={sessions} />
+      <CalendarLegend />
+      <DaySessions
+        date={selectedDate}
+        today={today}
+        sessions={sessions}
+        isRestDate={restDates.includes(selectedDate)}
+      />
     </Card>
   );
 }
@@ -67,10 +62,15 @@ interface DaySessionsProps {
   date: LocalDate;
   today: LocalDate;
   sessions: readonly Session[];
+  isRestDate: boolean;
 }
 
-function DaySessions({ date, today, sessions }: DaySessionsProps): ReactElement {
+function DaySessions({ date, today, sessions, isRestDate }: DaySessionsProps): ReactElement {
   const daySessions = sessions.filter(({ localDate }) => localDate === date);
+  const emptyMessage =
+    date === today
+      ? 'No workout yet. Finish one and today is marked for you.'
+      : 'No workout on this day.';
 
   return (
     <View aria-live="polite" className="gap-2 border-t border-divider pt-3">
@@ -80,9 +80,7 @@ function DaySessions({ date, today, sessions }: DaySessionsProps): ReactElement 
       ))}
       {daySessions.length === 0 && (
         <Text variant="bodySmall" className="text-secondary">
-          {date === today
-            ? 'No workout yet. Finish one and today is marked for you.'
-            : 'No workout on this day.'}
+          {isRestDate ? 'A planned rest day. It keeps your streak going.' : emptyMessage}
         </Text>
       )}
     </View>

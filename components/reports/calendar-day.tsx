@@ -1,21 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
+import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { applyOpacity, colors, fonts } from '@/constants/theme';
 import { formatLocalDate } from '@/lib/domain/local-date';
+import type { DayActivity } from '@/lib/domain/reports/calendar-month';
 
-/** The members of the library's marking object that the app uses. */
+/** The library passes each value of `markedDates` to the day component unchanged. */
 export interface DayMarking {
-  /** Draws a filled circle. */
-  marked?: boolean;
-  /** Draws a dashed ring. */
-  inactive?: boolean;
+  activity?: DayActivity;
   selected?: boolean;
   today?: boolean;
-  /** Read after the date. */
-  accessibilityLabel?: string;
 }
 
 interface CalendarDayProps {
@@ -24,6 +21,12 @@ interface CalendarDayProps {
   marking?: DayMarking;
   onPress?: (date?: DateData) => void;
 }
+
+const ACTIVITY_DESCRIPTIONS: Record<DayActivity, string> = {
+  complete: 'workout complete',
+  incomplete: 'workout incomplete',
+  rest: 'rest day',
+};
 
 const CIRCLE_SIZE = 32;
 const RING_SIZE = 40;
@@ -38,13 +41,17 @@ export function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactElement | null {
   if (!date) return null;
-  const { marked, inactive, selected = false, today, accessibilityLabel } = marking;
+  const { activity, selected = false, today } = marking;
   const isDisabled = state === 'disabled';
-  const dateLabel = formatLocalDate(date.dateString, 'dddd D MMMM YYYY');
+  const labelParts = [
+    formatLocalDate(date.dateString, 'dddd D MMMM YYYY'),
+    today && 'today',
+    activity && ACTIVITY_DESCRIPTIONS[activity],
+  ];
 
   return (
     <Pressable
-      aria-label={[dateLabel, today && 'today', accessibilityLabel].filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={selected}
       disabled={isDisabled}
       haptic="selection"
@@ -52,25 +59,57 @@ export function CalendarDay({
       className="h-11 w-full items-center justify-center"
     >
       {selected && <View style={styles.selectionRing} />}
-      <View style={[styles.circle, marked && styles.filled, inactive && styles.dashed]}>
+      <View style={[styles.circle, activity && styles[activity]]}>
         <Text
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[
             styles.number,
             isDisabled && styles.disabledNumber,
             today && styles.todayNumber,
-            marked && styles.filledNumber,
+            activity === 'complete' && styles.completeNumber,
           ]}
         >
           {date.day}
         </Text>
+        {activity === 'rest' && (
+          <View style={styles.restBadge}>
+            <RestIcon />
+          </View>
+        )}
       </View>
     </Pressable>
   );
 }
 
-export function CalendarLegendMark({ isFilled }: { isFilled: boolean }): ReactElement {
-  return <View style={[styles.legendMark, isFilled ? styles.filled : styles.dashed]} />;
+export function CalendarLegend(): ReactElement {
+  return (
+    <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
+      <LegendItem label="Complete">
+        <View style={[styles.legendMark, styles.complete]} />
+      </LegendItem>
+      <LegendItem label="Incomplete">
+        <View style={[styles.legendMark, styles.incomplete]} />
+      </LegendItem>
+      <LegendItem label="Rest">
+        <RestIcon />
+      </LegendItem>
+    </View>
+  );
+}
+
+function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {children}
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.legendLabel}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function RestIcon(): ReactElement {
+  return <Icon name="moon-waning-crescent" size={13} color={colors.warning} />;
 }
 
 const styles = StyleSheet.create({
@@ -90,8 +129,11 @@ const styles = StyleSheet.create({
     borderColor: colors.foreground,
   },
   legendMark: { width: 14, height: 14, borderRadius: 7 },
-  filled: { backgroundColor: colors.accent },
-  dashed: {
+  legendLabel: { fontFamily: fonts.medium, fontSize: 12, color: colors.secondary },
+  rest: { backgroundColor: colors.divider },
+  restBadge: { position: 'absolute', top: -3, right: -3 },
+  complete: { backgroundColor: colors.accent },
+  incomplete: {
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.accent,
@@ -100,5 +142,5 @@ const styles = StyleSheet.create({
   number: { fontFamily: fonts.medium, fontSize: 14, color: colors.foreground },
   disabledNumber: { color: colors.outline },
   todayNumber: { fontFamily: fonts.extrabold, color: colors.accent },
-  filledNumber: { fontFamily: fonts.bold, color: colors.inverse },
+  completeNumber: { fontFamily: fonts.bold, color: colors.inverse },
 });

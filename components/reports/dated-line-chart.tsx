@@ -40,7 +40,7 @@ export function DatedLineChart({
     return {
       value: point.value - axis.min,
       // The library reads `spacing` as the distance to the next point.
-      spacing: nextPoint ? (nextPoint.position - point.position) * lineWidth : 0,
+      spacing: nextPoint ? (nextPoint.position - point.position) * lineWidth : EDGE_PADDING,
       hideDataPoint: nextPoint !== undefined && points.length > MAX_DOT_COUNT,
     };
   });

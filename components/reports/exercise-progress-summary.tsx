@@ -51,7 +51,7 @@ export function ProgressChart({ history }: HistoryProps): ReactElement | null {
     reps: 'Most reps in a set',
     seconds: 'Longest set (seconds)',
   }[metric];
-  const points = createLineSeries(values).map((point) =>
+  const points = createLineSeries(values, 'max').map((point) =>
     metric === 'loadKg' ? { ...point, value: convertLoadFromKg(point.value, unit) } : point,
   );
   const range = `from ${points[0].value} to ${points[points.length - 1].value}`;

@@ -83,5 +83,5 @@ function WeekdayHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   // The grid extends into the card's padding to keep the dates wide enough for a thumb.
-  calendar: { marginHorizontal: -14, paddingLeft: 0, paddingRight: 0 },
+  calendar: { marginHorizontal: -12, paddingLeft: 0, paddingRight: 0 },
 });

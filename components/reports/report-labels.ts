@@ -8,6 +8,11 @@ export function formatInteger(value: number): string {
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** Like `formatCount`, for counts that reach the thousands: `3,650 entries`. */
+export function formatLargeCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
 /** Appends the year to `pattern` unless `date` is in the year of `today`. */
 export function formatDateInContext(date: LocalDate, today: LocalDate, pattern: string): string {
   const isCurrentYear = date.startsWith(today.slice(0, 'YYYY'.length));

@@ -15,7 +15,7 @@ export function StreakCard(): ReactElement {
   return (
     <Card className="px-3">
       <View className="flex-row gap-2">
-        <StreakFigure icon="lightning-bolt" label="Current streak" dayCount={currentDayCount} />
+        <StreakFigure icon="fire" label="Current streak" dayCount={currentDayCount} />
         <StreakFigure icon="trophy" label="Best streak" dayCount={bestDayCount} />
       </View>
       {currentDayCount === 0 && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
+import { mergeClasses } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
 import { formatLocalDate, type LocalDate } from '@/lib/domain/local-date';
 import { AXIS_SECTION_COUNT, createBarAxis } from '@/lib/domain/reports/chart-axis';
@@ -14,7 +15,8 @@ import {
   usePlotWidth,
 } from './chart-layout';
 
-const BAR_WIDTH_RATIO = 0.56;
+const BAR_AREA_RATIO = 0.7;
+const BAR_LABEL_HEIGHT = 18;
 
 interface WeeklyBarChartProps {
   days: readonly DatedValue[];
@@ -30,54 +32,68 @@ export function WeeklyBarChart({
   formatValue,
 }: WeeklyBarChartProps): ReactElement {
   const plotWidth = usePlotWidth();
-  const columnWidth = plotWidth / days.length;
-  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  // The bars span the plot from edge to edge, so each day label is centred under a known position.
+  const barWidth = (plotWidth * BAR_AREA_RATIO) / days.length;
+  const gapWidth = (plotWidth * (1 - BAR_AREA_RATIO)) / (days.length - 1);
   const axis = createBarAxis(Math.max(...days.map(({ value }) => value)));
+  const data = days.map(({ value }) => ({
+    value,
+    topLabelComponent: value > 0 ? () => <BarLabel value={value} /> : undefined,
+  }));
 
   return (
     <View>
       <View aria-hidden>
         <BarChart
           {...CHART_STYLE_PROPS}
-          data={days.map(({ value }) => ({ value }))}
+          data={data}
           width={plotWidth}
           barWidth={barWidth}
-          spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
+          spacing={gapWidth}
+          initialSpacing={0}
           maxValue={axis.step * AXIS_SECTION_COUNT}
           yAxisLabelTexts={formatAxisLabels(axis)}
+          yAxisExtraHeight={BAR_LABEL_HEIGHT}
           frontColor={color}
           barBorderTopLeftRadius={6}
           barBorderTopRightRadius={6}
           disablePress
         />
       </View>
-      <View className="flex-row pt-1" style={{ marginLeft: AXIS_LABEL_WIDTH }}>
+      <View
+        className="flex-row pt-1"
+        style={{ marginLeft: AXIS_LABEL_WIDTH - gapWidth / 2, marginRight: -gapWidth / 2 }}
+      >
         {days.map(({ date, value }) => (
-          <View
+          <Text
             key={date}
-            accessible
+            variant="caption"
             aria-label={`${formatLocalDate(date, 'dddd')}: ${formatValue(value)}`}
-            className="flex-1 items-center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className={mergeClasses(
+              'flex-1 text-center',
+              date === today && 'font-bold text-accent',
+            )}
           >
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              className={date === today ? 'font-extrabold text-accent' : undefined}
-            >
-              {formatLocalDate(date, 'dd')}
-            </Text>
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              className="font-semibold text-foreground"
-            >
-              {value > 0 ? value : ' '}
-            </Text>
-          </View>
+            {formatLocalDate(date, 'ddd')}
+          </Text>
         ))}
       </View>
     </View>
+  );
+}
+
+function BarLabel({ value }: { value: number }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
+      className="pb-0.5 font-semibold text-[11px] text-foreground"
+    >
+      {value}
+    </Text>
   );
 }

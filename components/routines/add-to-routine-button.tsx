@@ -100,7 +100,7 @@ function RoutineOption({ routine, exerciseId, onPress }: RoutineOptionProps): Re
   const isFull = routine.items.length >= ITEM_COUNT_RANGE.max;
   const details = [
     formatCount(routine.items.length, 'exercise'),
-    routine.items.some((item) => item.exerciseId === exerciseId) && 'Already has this one',
+    routine.items.some((item) => item.exerciseId === exerciseId) && 'Already added',
     isFull && 'Full',
   ];
 

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import type { Exercise } from '@/lib/domain/exercise';
@@ -49,12 +51,23 @@ export function AmountDialog({
   }
 
   return (
-    <ConfirmDialog
+    <Dialog
       isOpen
       title={exercise.name}
-      confirmLabel="Done"
-      onConfirm={submit}
-      onCancel={onClose}
+      onClose={onClose}
+      actions={
+        // One row leaves room for the field above the keyboard on a small phone.
+        <View className="flex-row gap-2">
+          <Button
+            label="Cancel"
+            variant="outlined"
+            size="medium"
+            className="flex-1"
+            onPress={onClose}
+          />
+          <Button label="Done" size="medium" className="flex-1" onPress={submit} />
+        </View>
+      }
     >
       {/* A timed exercise, such as a hold, has no repetition to count. */}
       {exercise.mode === 'reps' && (
@@ -75,6 +88,6 @@ export function AmountDialog({
         onSubmitEditing={submit}
         error={hasSubmitted && !parsedAmount ? `Enter a whole number from ${min} to ${max}` : null}
       />
-    </ConfirmDialog>
+    </Dialog>
   );
 }

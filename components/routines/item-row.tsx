@@ -50,24 +50,20 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <View className="gap-2 rounded-row border border-border bg-card p-2">
-      <View className="flex-row items-center">
+      <View className="-ml-2 -mr-1 flex-row items-center">
         <Sortable.Handle>
           <View
             accessible
             aria-label={`Reorder ${exercise.name}, position ${index + 1}`}
             accessibilityActions={[...(index > 0 ? [MOVE_UP] : []), ...(isLast ? [] : [MOVE_DOWN])]}
             onAccessibilityAction={moveRow}
-            className="flex-row items-center gap-1 pr-2.5"
+            className="h-[52px] w-11 items-center justify-center"
           >
             <Icon name="drag-vertical" size={26} color={colors.secondary} />
-            <ExerciseThumbnail
-              animationKey={exercise.animationKey}
-              character={character}
-              size={52}
-            />
           </View>
         </Sortable.Handle>
-        <View className="flex-1 gap-0.5">
+        <ExerciseThumbnail animationKey={exercise.animationKey} character={character} size={52} />
+        <View className="flex-1 gap-0.5 pl-2.5">
           <Text variant="rowTitle" numberOfLines={3} className="text-[15px] leading-[19px]">
             {exercise.name}
           </Text>

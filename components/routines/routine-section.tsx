@@ -22,7 +22,7 @@ export function RoutineSection(): ReactElement {
       <SectionHeader
         title="My routines"
         action={routines.length > 0 ? { label: 'New routine', onPress: createRoutine } : undefined}
-        className="pb-1 pt-3"
+        className="pb-1 pt-2"
       />
       {routines.length === 0 && <NoRoutines onCreate={createRoutine} />}
       {routines.slice(0, VISIBLE_ROUTINE_COUNT).map((routine) => (

@@ -28,7 +28,9 @@ export function createLineAxis(minValue: number, maxValue: number): ValueAxis {
   };
   const step = findStep((candidate) => {
     const min = getAxisMin(candidate);
-    return min <= minValue && min + candidate * AXIS_SECTION_COUNT >= maxValue;
+    // A point on the bottom edge would lose half of its dot.
+    const clearsBottom = min < minValue || min === 0;
+    return clearsBottom && min + candidate * AXIS_SECTION_COUNT >= maxValue;
   });
   return { min: getAxisMin(step), step };
 }

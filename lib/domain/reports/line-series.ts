@@ -14,13 +14,23 @@ export interface LinePoint extends DatedValue {
 /** About one point per 4 px of a phone-sized chart. */
 export const MAX_LINE_POINT_COUNT = 60;
 
-/** Keeps the first and last values, and replaces each bucket between them with its mean. */
-function downsampleValues(values: readonly DatedValue[]): readonly DatedValue[] {
+const AGGREGATORS = {
+  mean: (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length,
+  max: (values: number[]) => Math.max(...values),
+};
+
+type Aggregation = keyof typeof AGGREGATORS;
+
+/** Keeps the first and last values, and replaces each bucket between them with one value. */
+function downsampleValues(
+  values: readonly DatedValue[],
+  aggregation: Aggregation,
+): readonly DatedValue[] {
   if (values.length <= MAX_LINE_POINT_COUNT) return values;
   const innerValues = values.slice(1, -1);
   const firstDay = toDayNumber(values[0].date);
   const dayCount = toDayNumber(values[values.length - 1].date) - firstDay + 1;
-  // Buckets have equal durations, so that no mean spans a long gap between two entries.
+  // Buckets have equal durations, so that no bucket spans a long gap between two entries.
   const bucketDayCount = Math.ceil(dayCount / (MAX_LINE_POINT_COUNT - 2));
   const buckets = new Map<number, DatedValue[]>();
   for (const datedValue of innerValues) {
@@ -29,19 +39,22 @@ function downsampleValues(values: readonly DatedValue[]): readonly DatedValue[] 
     if (bucket) bucket.push(datedValue);
     else buckets.set(bucketIndex, [datedValue]);
   }
-  const means = [...buckets.values()].map((bucket) => ({
+  const aggregates = [...buckets.values()].map((bucket) => ({
     date: bucket[Math.floor(bucket.length / 2)].date,
-    value: bucket.reduce((sum, { value }) => sum + value, 0) / bucket.length,
+    value: AGGREGATORS[aggregation](bucket.map(({ value }) => value)),
   }));
-  return [values[0], ...means, values[values.length - 1]];
+  return [values[0], ...aggregates, values[values.length - 1]];
 }
 
 /** Positions `values`, which are in ascending date order, by date. A single date is centred. */
-export function createLineSeries(values: readonly DatedValue[]): LinePoint[] {
+export function createLineSeries(
+  values: readonly DatedValue[],
+  aggregation: Aggregation = 'mean',
+): LinePoint[] {
   if (values.length === 0) return [];
   const firstDay = toDayNumber(values[0].date);
   const spanDayCount = toDayNumber(values[values.length - 1].date) - firstDay;
-  return downsampleValues(values).map(({ date, value }) => ({
+  return downsampleValues(values, aggregation).map(({ date, value }) => ({
     date,
     value,
     position: spanDayCount === 0 ? 0.5 : (toDayNumber(date) - firstDay) / spanDayCount,
