@@ -35,6 +35,8 @@ const MAX_LIFT = 0.2;
 /** Nearer than this to the vertical below its root, a point hardly rises when the limb swings. */
 const MIN_LEVER = 0.1;
 const FLOOR_TOLERANCE = 0.002;
+/** Constraints press knees and elbows into the floor by less than this, on purpose. */
+const MAX_SOFT_CONTACT_DEPTH = 0.0055;
 
 /** Raises the hand or foot to at least `height`, bending the elbow or knee. */
 export function liftLimbEnd(
@@ -85,7 +87,7 @@ function swingAboveFloor(stage: Stage, frame: Float64Array, limbIndex: number): 
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     stage.applyFrame(frame, false);
     const { value, position } = findLowestLimbPoint(stage, limbIndex, 'distal');
-    if (value > -FLOOR_TOLERANCE) return;
+    if (value > -(iteration === 0 ? MAX_SOFT_CONTACT_DEPTH : FLOOR_TOLERANCE)) return;
     if (
       !swingLimb(
         stage,
