@@ -31,5 +31,7 @@ export async function setSwitch(label: string, value: boolean): Promise<void> {
 }
 
 export function getSwitchValue(label: string): boolean {
-  return screen.getByLabelText(label).props.value;
+  // The native switch names its state `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
 }
