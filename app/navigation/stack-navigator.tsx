@@ -28,6 +28,8 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which would compete with dragging the coach.
+const WITH_EDGE_SWIPE_BACK = { fullScreenGestureEnabled: false };
 const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
 
 export function StackNavigator(): ReactElement {
@@ -51,7 +53,11 @@ export function StackNavigator(): ReactElement {
             component={SessionCompleteScreen}
             options={WITHOUT_SWIPE_BACK}
           />
-          <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+          <Stack.Screen
+            name="ExerciseDetail"
+            component={ExerciseDetailScreen}
+            options={WITH_EDGE_SWIPE_BACK}
+          />
           <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
           <Stack.Screen name="Routines" component={RoutinesScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />

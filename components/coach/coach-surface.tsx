@@ -34,14 +34,12 @@ export function CoachSurface({ playback, size, scale, fallback }: CoachSurfacePr
       setStatus('failed');
     }
 
-    // three and the characters are evaluated here, which keeps them out of the launch path.
-    import('@/lib/coach/scene/frame-loop')
-      .then(({ startFrameLoop }) => {
-        if (signal.aborted) return;
-        const onFirstFrame = (): void => setStatus('drawing');
-        startFrameLoop({ gl, playback, signal, onFirstFrame, onError: handleError });
-      })
-      .catch(handleError);
+    try {
+      const onFirstFrame = (): void => setStatus('drawing');
+      loadFrameLoop().startFrameLoop({ gl, playback, signal, onFirstFrame, onError: handleError });
+    } catch (error) {
+      handleError(error);
+    }
     return () => controller.abort();
   }, [gl, playback]);
 
@@ -59,6 +57,15 @@ export function CoachSurface({ playback, size, scale, fallback }: CoachSurfacePr
       {status !== 'drawing' && fallback}
     </>
   );
+}
+
+/**
+ * Evaluates three and the characters on first use, which keeps them out of the launch path. Unlike
+ * `import()`, `require` fetches no chunk from the development server, so it also works offline.
+ */
+function loadFrameLoop(): typeof import('@/lib/coach/scene/frame-loop') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@/lib/coach/scene/frame-loop');
 }
 
 /** GLView throws when it cannot create a context; the fallback then stays, and so does the screen. */

@@ -18,7 +18,7 @@ import { useIsVisible } from './use-is-visible';
 
 const DEGREES_PER_DRAGGED_POINT = 0.6;
 /** A layout change within this fraction scales the GL view instead of replacing its context. */
-const MAX_SURFACE_SIZE_ERROR = 0.15;
+const MAX_SURFACE_SIZE_ERROR = 0.25;
 const THUMBNAIL_SIZE_FRACTION = 0.6;
 /** Keeps the thumbnail from flashing when the scene loads quickly. */
 const THUMBNAIL_ENTRANCE = FadeIn.delay(300);

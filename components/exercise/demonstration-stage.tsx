@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CoachView, type CoachViewProps } from '@/components/coach/coach-view';
+import { mergeClasses } from '@/components/ui/class-names';
 
 import { ExerciseVideo, type VideoStatus } from './exercise-video';
 import { VideoNotice } from './video-notice';
@@ -55,7 +56,13 @@ export function DemonstrationStage({
         />
       )}
       {videoUrl !== undefined && !isVideoShown && (
-        <View className="absolute inset-x-2 bottom-1 items-center">
+        // The lasting message takes its own row, so that it never covers the coach's feet.
+        <View
+          className={mergeClasses(
+            'items-center px-2 pb-1',
+            videoStatus === 'loading' && 'absolute inset-x-0 bottom-0',
+          )}
+        >
           <VideoNotice
             isLoading={videoStatus === 'loading'}
             onRetry={() => setVideoStatus('loading')}

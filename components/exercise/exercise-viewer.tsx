@@ -57,7 +57,7 @@ export function ExerciseViewer({ exercise }: { exercise: Exercise }): ReactEleme
           </View>
         )}
       </View>
-      <View className="flex-row items-center justify-center gap-2 p-2.5">
+      <View className="flex-row items-center justify-center gap-1.5 p-1.5">
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           aria-label={isPlaying ? 'Pause' : 'Play'}

@@ -52,7 +52,7 @@ export function ExerciseListRow({
       isSelected={isSelected}
       onPress={onPress}
     >
-      <Text variant="meta" numberOfLines={1}>
+      <Text variant="meta">
         {exercise.muscleGroups.map((group, index) => (
           <Fragment key={group}>
             {index > 0 && ' · '}
