@@ -23,7 +23,7 @@ export const STEPS = [
   'plan',
 ] as const;
 
-export type Step = (typeof STEPS)[number];
+type Step = (typeof STEPS)[number];
 
 /** Where each ruler starts. */
 const TYPICAL_MEASUREMENTS: Record<Gender, { heightCm: number; weightKg: number }> = {

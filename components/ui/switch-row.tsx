@@ -42,7 +42,10 @@ export function SwitchRow({
         {...rowProps}
         trailing={
           <Switch
-            aria-label={rowProps.title}
+            // Unlike View, the native Switch does not translate `aria-*` props.
+            accessible
+            accessibilityLabel={rowProps.title}
+            accessibilityState={{ checked: value }}
             value={value}
             disabled={isDisabled}
             onValueChange={handleValueChange}
