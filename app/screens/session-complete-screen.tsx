@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { BackHandler, type TextInput } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { BackHandler } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FeelingCard } from '@/components/session-complete/feeling-card';
@@ -8,8 +9,7 @@ import { PlanProgressCard } from '@/components/session-complete/plan-progress-ca
 import { RecordsCard } from '@/components/session-complete/records-card';
 import { SessionHero } from '@/components/session-complete/session-hero';
 import { SessionStats } from '@/components/session-complete/session-stats';
-import { useWeightDraft } from '@/components/session-complete/use-weight-draft';
-import { WeightCard } from '@/components/session-complete/weight-card';
+import { WeightPrompt } from '@/components/session-complete/weight-prompt';
 import { WorkSummaryCard } from '@/components/session-complete/work-summary-card';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -33,28 +33,26 @@ export function SessionCompleteScreen({
     [session, earlierSessions],
   );
   const plan = useStore(({ plans }) => plans.find(({ id }) => id === session?.planId));
-  const isPlanFinished = plan?.status === 'completed';
+  const finishedPlanId = plan?.status === 'completed' ? plan.id : undefined;
   const showAd = useSessionCompleteAd();
-  const weightInputRef = useRef<TextInput>(null);
 
-  function leaveScreen(): void {
+  const leaveScreen = useCallback(() => {
     navigation.popTo('Tabs', { screen: 'Home' });
-    // An ad would cover the summary of the whole plan.
-    if (isPlanFinished) navigation.navigate('PlanSummary', { planId: plan.id });
+    // No ad follows day 30, because it would cover the summary of the whole plan.
+    if (finishedPlanId) navigation.navigate('PlanSummary', { planId: finishedPlanId });
     else showAd(sessionId);
-  }
+  }, [finishedPlanId, navigation, sessionId, showAd]);
 
-  const weightDraft = useWeightDraft(weightInputRef, leaveScreen);
-
-  // Android Back acts as the footer button, so that a typed weight is not dropped.
-  const handleBackPress = useEffectEvent(() => {
-    weightDraft.submit();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  // By default Android Back would return to the screen that started the workout.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        leaveScreen();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [leaveScreen]),
+  );
 
   if (!session) return null;
 
@@ -63,8 +61,8 @@ export function SessionCompleteScreen({
       contentClassName="pt-3"
       footer={
         <Button
-          label={isPlanFinished ? 'See your results' : 'Back to Home'}
-          onPress={weightDraft.submit}
+          label={finishedPlanId ? 'See your results' : 'Back to Home'}
+          onPress={leaveScreen}
         />
       }
     >
@@ -72,7 +70,7 @@ export function SessionCompleteScreen({
       <SessionStats session={session} />
       {plan && plan.status !== 'abandoned' && <PlanProgressCard plan={plan} session={session} />}
       <FeelingCard session={session} />
-      <WeightCard draft={weightDraft} inputRef={weightInputRef} />
+      <WeightPrompt />
       <LastSetCard session={session} />
       <RecordsCard records={records} />
       {session.sets.length > 0 && (

@@ -66,7 +66,7 @@ export function PlayerPanel({
       <View className={mergeClasses('px-4', SPACING_CLASSES[size])}>
         <ExerciseHeading state={state} history={history} />
         <PlayerCounter controller={controller} />
-        <View className="mb-2.5 min-h-16 justify-end gap-0.5">
+        <View className="mb-2.5 min-h-[66px] justify-end gap-1">
           {correctableSet ? (
             <>
               <Text variant="meta" numberOfLines={1} className="text-center text-subdued">

@@ -29,7 +29,7 @@ export function PlayerStage({ controller, children }: PlayerStageProps): ReactEl
         speed={state.pacing.speed}
         getElapsedSeconds={controller.getMotionSeconds}
         isMirrored={isMirrored}
-        className="mx-2 flex-1"
+        className="mx-2 mb-2 flex-1"
       />
       <View className="absolute left-4 top-2 gap-2" style={{ pointerEvents: 'box-none' }}>
         {children}

@@ -10,7 +10,7 @@ import type { Session } from '@/lib/domain/session';
 function formatNextStep({ status, currentDay }: Plan, { dayIndex }: Session): string {
   if (status === 'completed') return 'You finished the whole plan.';
   if (isRestDay(currentDay)) return `Day ${currentDay} is a rest day. Enjoy it.`;
-  if (dayIndex === currentDay) return `Day ${currentDay} is still open. Start it again any time.`;
+  if (dayIndex === currentDay) return `Day ${currentDay} is still open. Try it any time.`;
   return `Day ${currentDay} is unlocked.`;
 }
 
@@ -25,11 +25,11 @@ export function PlanProgressCard({ plan, session }: PlanProgressCardProps): Reac
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="rowTitle" className="shrink">
+        <Text variant="rowTitle" className="flex-1">
           {plan.title}
         </Text>
         <Text variant="label" className="text-accent">
-          {doneDayCount} of {PLAN_DAY_COUNT} days
+          {doneDayCount} of {PLAN_DAY_COUNT}
         </Text>
       </View>
       <ProgressBar aria-label="Plan progress" progress={doneDayCount / PLAN_DAY_COUNT} />

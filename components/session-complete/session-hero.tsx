@@ -66,7 +66,7 @@ export function SessionHero({ session, recordCount }: SessionHeroProps): ReactEl
         <LitCover
           color={color}
           cover={isComplete ? 'celebrate' : 'standing'}
-          className="my-3 w-[36%]"
+          className="my-3 w-[31%]"
         />
       </View>
       {isComplete ? (

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -19,7 +19,6 @@ interface TextFieldProps extends TextInputProps {
   /** A unit shown after the text. */
   suffix?: string;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
