@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { RestoreButton } from '@/components/backup/restore-button';
 import { AppLogo } from '@/components/brand/app-logo';
@@ -22,6 +23,7 @@ interface WelcomeStepProps {
 
 export function WelcomeStep({ character, onStart, onSkip }: WelcomeStepProps): ReactElement {
   const isRecovery = useStore((state) => state.storageIssues.length > 0);
+  const prefersReducedMotion = useReducedMotion();
   const titleVariant =
     useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE ? 'mainTitle' : 'screenTitle';
 
@@ -52,6 +54,7 @@ export function WelcomeStep({ character, onStart, onSkip }: WelcomeStepProps): R
       <CoachView
         animationKey="curl-to-press"
         character={character}
+        isPlaying={!prefersReducedMotion}
         accessibilityLabel="Your coach lifting a pair of dumbbells"
         className="-mx-5 min-h-[140px] grow"
       />

@@ -25,7 +25,7 @@ export function CoachSettings(): ReactElement {
         character={character}
         speed={speed}
         accessibilityLabel={`Preview of the ${character} coach`}
-        className="h-52"
+        className="my-2 h-52"
       />
       <SettingsRow icon="account" title="Character">
         <SegmentedControl
