@@ -82,6 +82,18 @@ it('merges a Session saved while the Sessions key was unreadable', async () => {
   expect(sessions.map(({ id }) => id)).toEqual(['stored', 'new']);
 });
 
+it('keeps the Profile when Onboarding was skipped while its key was unreadable', async () => {
+  const storage = await createSeededStorage(DATA);
+  storage.unreadableKeys.add(getKey('profile'));
+  const firstLaunch = await launchStore(storage);
+  firstLaunch.update({ profile: buildProfile({ heightCm: null, complete: false }) });
+  await firstLaunch.repository.save();
+
+  const store = await launchStore(storage.clone());
+
+  expect(store.getState().profile).toMatchObject({ heightCm: 180, complete: true });
+});
+
 it('never overwrites a newer format version', async () => {
   const storage = await createSeededStorage(DATA);
   storage.values.set(getKey('routines'), '{"version":2,"data":"future"}');

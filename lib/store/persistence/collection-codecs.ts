@@ -41,11 +41,11 @@ function createListCodec<Entity extends { id: string }>(
   };
 }
 
-function createSingletonCodec<Value>(schema: z.ZodType<Value>): CollectionCodec<Value> {
-  return {
-    decode: (data) => ({ value: schema.parse(data), isPartial: false }),
-    merge: (earlier, later) => later ?? earlier,
-  };
+function createSingletonCodec<Value>(
+  schema: z.ZodType<Value>,
+  merge: (earlier: Value, later: Value) => Value,
+): CollectionCodec<Value> {
+  return { decode: (data) => ({ value: schema.parse(data), isPartial: false }), merge };
 }
 
 const settingsCodec: CollectionCodec<Settings> = {
@@ -75,10 +75,15 @@ export const COLLECTION_CODECS: { [Name in CollectionName]: CollectionCodec<User
   routines: createListCodec(routineSchema, (routines) => routines),
   weightEntries: createListCodec(weightEntrySchema, normalizeWeightEntries),
   settings: settingsCodec,
-  entitlement: {
-    ...createSingletonCodec(entitlementSchema),
-    merge: (earlier, later) => (later.lastCheckedAt >= earlier.lastCheckedAt ? later : earlier),
-  },
-  checkpoint: createSingletonCodec(checkpointSchema.nullable()),
-  profile: createSingletonCodec(profileSchema.nullable()),
+  entitlement: createSingletonCodec(entitlementSchema, (earlier, later) =>
+    later.lastCheckedAt >= earlier.lastCheckedAt ? later : earlier,
+  ),
+  checkpoint: createSingletonCodec(
+    checkpointSchema.nullable(),
+    (earlier, later) => later ?? earlier,
+  ),
+  // Skipping Onboarding stores an incomplete default, which must not replace the user's answers.
+  profile: createSingletonCodec(profileSchema.nullable(), (earlier, later) =>
+    later?.complete ? later : (earlier ?? later),
+  ),
 };
