@@ -1,8 +1,9 @@
 import type { CompiledMotion, FloorBounds } from '@/lib/coach/compiled-motion';
 import { CHANNEL_COUNT } from '@/lib/coach/pose/channels';
 import { sampleTimeline, type Timeline } from '@/lib/coach/pose/timeline';
-import { createVector, dotVectors, type Vector } from '@/lib/coach/pose/vector';
+import { createVector, dotVectors, X_AXIS, Y_AXIS, type Vector } from '@/lib/coach/pose/vector';
 
+import { composeTurns, rotate } from './geometry';
 import { getDumbbellCorners, getDumbbellIndices } from './measurements';
 import type { Motion } from './schema';
 import type { Sequence } from './sequence';
@@ -32,7 +33,8 @@ export function measureFraming(
       ? points.flatMap((point) => [point, { ...point, x: -point.x }])
       : points;
 
-  const extremes = new Set(DIRECTIONS.map((direction) => findExtreme(loopPoints, direction)));
+  const directions = [...DIRECTIONS, ...getScreenDirections(motion)];
+  const extremes = new Set(directions.map((direction) => findExtreme(loopPoints, direction)));
   return {
     framingPoints: [...extremes].flatMap(({ x, y, z }) => [x, y, z].map(roundToCentimeters)),
     floorBounds: getFloorBounds(loopPoints),
@@ -70,6 +72,14 @@ export function chooseReviewTimes(
       motion.keyPoseTimes ??
       (isAlternating ? [peakTime, 1, 1 + peakTime, 0] : [peakTime, 0]).map(roundTime),
   };
+}
+
+/** Toward the edges and corners of the authored camera's picture, where a miss would be cropped. */
+function getScreenDirections({ camera: [azimuth, elevation] }: Motion): Vector[] {
+  const cameraRotation = composeTurns([Y_AXIS, azimuth], [X_AXIS, -elevation]);
+  return DIRECTIONS.filter(({ z }) => z === 0).map((direction) =>
+    rotate(cameraRotation, direction),
+  );
 }
 
 function samplePoints(stage: Stage, timeline: Timeline, phase: number): Vector[] {
