@@ -126,7 +126,7 @@ function ListEnd({ isFull, onAdd }: { isFull: boolean; onAdd: () => void }): Rea
       <Text variant="caption" className="text-center">
         {isFull
           ? `A workout holds up to ${ITEM_COUNT_RANGE.max} exercises.`
-          : 'Drag a handle to reorder. Tap the reps or seconds to type them.'}
+          : 'Drag to reorder. Tap an amount to type it.'}
       </Text>
     </>
   );

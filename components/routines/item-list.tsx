@@ -45,8 +45,8 @@ export function ItemList({ draft, scrollViewRef }: ItemListProps): ReactElement 
         rowGap={8}
         customHandle
         dragActivationDelay={0}
-        // Activation takes a frame, in which a quick drag would exceed the default of 5 pt.
-        dragActivationFailOffset={100}
+        // Activation takes a frame, in which a quick drag would otherwise cancel itself.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.03}
         inactiveItemOpacity={0.7}
         overDrag="vertical"

@@ -12,7 +12,7 @@ export interface LinePoint extends DatedValue {
 }
 
 /** About one point per 4 px of a phone-sized chart. */
-export const MAX_LINE_POINT_COUNT = 60;
+const MAX_LINE_POINT_COUNT = 60;
 
 const AGGREGATORS = {
   mean: (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length,
