@@ -3,6 +3,7 @@ import { Component, useEffect, useState, type ReactElement, type ReactNode } fro
 import { StyleSheet } from 'react-native';
 
 import type { Playback } from '@/lib/coach/playback';
+import type { startFrameLoop } from '@/lib/coach/scene/frame-loop';
 
 export interface Size {
   width: number;
@@ -63,7 +64,7 @@ export function CoachSurface({ playback, size, scale, fallback }: CoachSurfacePr
  * Evaluates three and the characters on first use, which keeps them out of the launch path. Unlike
  * `import()`, `require` fetches no chunk from the development server, so it also works offline.
  */
-function loadFrameLoop(): typeof import('@/lib/coach/scene/frame-loop') {
+function loadFrameLoop(): { startFrameLoop: typeof startFrameLoop } {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('@/lib/coach/scene/frame-loop');
 }

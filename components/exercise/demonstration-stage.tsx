@@ -59,7 +59,7 @@ export function DemonstrationStage({
         // The lasting message takes its own row, so that it never covers the coach's feet.
         <View
           className={mergeClasses(
-            'items-center px-2 pb-1',
+            'items-center px-2 pb-3',
             videoStatus === 'loading' && 'absolute inset-x-0 bottom-0',
           )}
         >

@@ -31,7 +31,7 @@ export function ExerciseDemonstration({
       />
       {videoUrl !== undefined && (
         <IconButton
-          icon={isVideoSelected ? 'rotate-3d-variant' : 'video-outline'}
+          icon={isVideoSelected ? 'video-3d' : 'video-outline'}
           aria-label={isVideoSelected ? 'Show animation' : 'Show video'}
           haptic="selection"
           onPress={() => setIsVideoSelected(!isVideoSelected)}

@@ -49,7 +49,7 @@ export function ExerciseVideo({
       role="img"
       aria-label="Exercise video"
       aria-hidden={!isShown}
-      className="absolute inset-0 overflow-hidden rounded-card bg-card"
+      className="absolute inset-x-0 bottom-0 top-1 overflow-hidden rounded-card bg-card"
       style={{
         opacity: isShown ? 1 : 0,
         pointerEvents: 'none',
