@@ -10,7 +10,7 @@ import { getCurrentSet, isPaused } from '@/lib/domain/workout/player-state';
 
 interface PlayerStageProps {
   controller: PlayerController;
-  /** Shown over the top left corner. */
+  /** Stacked upward from the bottom left corner, away from a standing coach's head. */
   children: ReactNode;
 }
 
@@ -31,7 +31,10 @@ export function PlayerStage({ controller, children }: PlayerStageProps): ReactEl
         isMirrored={isMirrored}
         className="mx-2 mb-2 flex-1"
       />
-      <View className="absolute left-4 top-2 gap-2" style={{ pointerEvents: 'box-none' }}>
+      <View
+        className="absolute bottom-5 left-4 flex-col-reverse gap-2"
+        style={{ pointerEvents: 'box-none' }}
+      >
         {children}
       </View>
     </View>

@@ -16,7 +16,7 @@ interface StageButtonProps {
   onPress: () => void;
 }
 
-/** Two short lines keep the button narrow enough to stay clear of the coach on a 320 pt screen. */
+/** Two short lines keep the button narrow enough to fit beside the coach on a 320 pt screen. */
 export function StageButton({
   title,
   caption,
