@@ -45,7 +45,7 @@ export interface CompiledKeyframes {
   poseIndices: number[];
   /** In the order of `channels.ts`, as integers in the scale that it gives each channel. */
   poseTracks: Track[];
-  /** The correction channels at each time of `getCorrectionTimes`. */
+  /** The correction channels, sampled CORRECTION_SAMPLES_PER_SEGMENT times per interval. */
   correctionTracks: Track[];
 }
 

@@ -55,11 +55,10 @@ export const LIMB_CHANNEL = {
   /** One weight per entry of HAND_SHAPES. */
   handShapeWeights: 23,
 } as const;
-export const LIMB_CHANNEL_COUNT = LIMB_CHANNEL.handShapeWeights + HAND_SHAPES.length;
+const LIMB_CHANNEL_COUNT = LIMB_CHANNEL.handShapeWeights + HAND_SHAPES.length;
 
 /** Even indices are left; flipping the lowest bit gives the opposite limb. */
 export const LIMB_NAMES = ['leftArm', 'rightArm', 'leftLeg', 'rightLeg'] as const;
-export type LimbName = (typeof LIMB_NAMES)[number];
 
 export const POSE_CHANNEL_COUNT = TORSO_CHANNEL_COUNT + LIMB_NAMES.length * LIMB_CHANNEL_COUNT;
 

@@ -45,7 +45,7 @@ interface Cylinder {
 interface ShapeDefinition {
   /** Degrees at each finger joint. With `wraps`, the upper limit. */
   flexions: number[];
-  /** The share of the bind pose's finger spread that remains. */
+  /** The share of the bind pose's finger spread that remains; negative draws the fingers together. */
   spread: number;
   /** Of the thumb's three segments. */
   thumbDirections: number[][];
@@ -73,7 +73,7 @@ const SHAPES: Record<HandShape, ShapeDefinition> = {
   },
   grip: {
     flexions: [80, 100, 70],
-    spread: 0.15,
+    spread: -0.35,
     thumbDirections: [
       [-0.7, -0.6, 0.35],
       [-0.6, -0.8, -0.1],
@@ -120,7 +120,7 @@ const SHAPES: Record<HandShape, ShapeDefinition> = {
   },
 };
 
-const FINGER_RADIUS = 0.009;
+const FINGER_RADIUS = 0.0075;
 const PALM_THICKNESS = 0.015;
 /** The skeleton has no fingertip joints, so the last phalanx is estimated from the one before. */
 const TIP_LENGTH_RATIO = 0.9;

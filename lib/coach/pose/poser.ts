@@ -10,7 +10,7 @@ import { writeDumbbells, writeShadowCapsules } from './write-props';
 export interface Poser {
   body: Body;
   pose: Pose;
-  applyFrame(frame: Float64Array, isMirrored: boolean): Pose;
+  applyFrame(frame: Float64Array, isMirrored?: boolean): Pose;
 }
 
 export function createPoser(rig: Rig, dumbbellMode: DumbbellMode): Poser {
@@ -20,7 +20,7 @@ export function createPoser(rig: Rig, dumbbellMode: DumbbellMode): Poser {
   return {
     body,
     pose,
-    applyFrame(frame, isMirrored) {
+    applyFrame(frame, isMirrored = false) {
       solveBody(rig, dumbbellMode, frame, body);
       writeBones(boneWriter, frame, body, isMirrored);
       writeDumbbells(rig, dumbbellMode, body, isMirrored, pose);

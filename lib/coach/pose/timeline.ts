@@ -36,7 +36,7 @@ export function createTimeline(keyframes: CompiledKeyframes, sideMode: SideMode)
 }
 
 /** Divides the time between adjacent keyframes evenly, from 0 to 1 inclusive. */
-export function getCorrectionTimes(keyframeTimes: readonly number[]): number[] {
+function getCorrectionTimes(keyframeTimes: readonly number[]): number[] {
   const segmentTimes = keyframeTimes.flatMap((startTime, index) => {
     const step = ((keyframeTimes[index + 1] ?? 1) - startTime) / CORRECTION_SAMPLES_PER_SEGMENT;
     return Array.from({ length: CORRECTION_SAMPLES_PER_SEGMENT }, (_, i) => startTime + i * step);

@@ -47,7 +47,7 @@ export function buildFrame(stage: Stage, spec: PoseSpec): BuiltFrame {
   for (let limbIndex = 0; limbIndex < 4; limbIndex++) {
     frame[getLimbOffset(limbIndex) + LIMB_CHANNEL.targetRotation + 3] = 1;
   }
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
 
   spec.legs.forEach((leg, sideIndex) => {
     if (leg.pin) writePin(stage, frame, sideIndex + 2, leg, leg.pin);
@@ -63,7 +63,7 @@ export function buildFrame(stage: Stage, spec: PoseSpec): BuiltFrame {
     (limbIndex) => getLimb(stage.body, limbIndex).targetDistance,
   );
   attachHands?.();
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   return { frame, targetDistances };
 }
 

@@ -47,7 +47,7 @@ export function liftLimbEnd(
 ): void {
   const channel = getLimbCorrectionOffset(limbIndex) + LIMB_CORRECTION.lift;
   for (let iteration = 0; iteration < 4; iteration++) {
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const deficit = height - findLowestLimbPoint(stage, limbIndex, 'end').value;
     if (deficit < 0.001) return;
     frame[channel] = Math.min(frame[channel] + deficit, MAX_LIFT);
@@ -71,7 +71,7 @@ export function resolveCollisions(stage: Stage, frame: Float64Array): void {
 export function restHeadOnFloor(stage: Stage, frame: Float64Array): void {
   const measureHeight = (pitch: number): number => {
     frame[CORRECTION_CHANNEL.headPitch] = pitch;
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     return findLowestPoint(stage, stage.torsoClusters.head).value;
   };
   if (measureHeight(0) > -FLOOR_TOLERANCE) return;
@@ -85,7 +85,7 @@ export function restHeadOnFloor(stage: Stage, frame: Float64Array): void {
 
 function swingAboveFloor(stage: Stage, frame: Float64Array, limbIndex: number): void {
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const { value, position } = findLowestLimbPoint(stage, limbIndex, 'distal');
     if (value > -(iteration === 0 ? MAX_SOFT_CONTACT_DEPTH : FLOOR_TOLERANCE)) return;
     if (
@@ -109,7 +109,7 @@ function swingDumbbellClear(
   dumbbellIndex: number,
 ): void {
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const { depth, exitDirection } = measureDumbbellPenetration(stage, dumbbellIndex);
     if (depth < 0.0005) return;
     const push = {
@@ -124,7 +124,7 @@ function swingDumbbellClear(
 function swingPairApart(stage: Stage, frame: Float64Array): void {
   const freeArms = [0, 1].filter((limbIndex) => getTargetFrame(frame, limbIndex) === 'none');
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     if (measurePairOverlap(stage) <= 0) return;
     for (const limbIndex of freeArms) {
       const position = getDumbbellCenter(stage, limbIndex);
@@ -143,7 +143,7 @@ function swingPairApart(stage: Stage, frame: Float64Array): void {
 function pushSharedDumbbellClear(stage: Stage, frame: Float64Array): void {
   let offset = readVector(createVector(), frame, CORRECTION_CHANNEL.dumbbellOffset);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const { depth, exitDirection } = measureDumbbellPenetration(stage, 0);
     offset = add(offset, exitDirection, Math.min(depth + 0.001, 0.008));
     if (depth < 0.0005 || getLength(offset) > MAX_DUMBBELL_OFFSET) return;

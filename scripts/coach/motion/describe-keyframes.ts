@@ -17,7 +17,7 @@ export function describeKeyframes({ motion, stage, poses }: Compilation): string
 
   return motion.keyframes.flatMap(({ time }, index) => {
     const { spec, frame } = poses[index];
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const { axial } = stage.body;
     const heights = TORSO_REGIONS.slice(2).map(
       (region) =>

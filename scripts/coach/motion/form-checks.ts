@@ -75,7 +75,7 @@ function checkPoses({ stage, timeline, segments }: Compilation): Failure[] {
       const time =
         segment.startTime + ((segment.endTime - segment.startTime) * index) / sampleCount;
       sampleTimeline(timeline, time, frame);
-      stage.applyFrame(frame, false);
+      stage.applyFrame(frame);
       const isAirborne = segment.start.isAirborne || (index > 0 && segment.end.isAirborne);
       const findings = [
         ...checkContacts(stage, frame, segment),

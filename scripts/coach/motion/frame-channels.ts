@@ -75,7 +75,7 @@ export function writeTarget(
 
 /** Makes the joint angles of `frame` alone reproduce what its targets and corrections give. */
 export function bakeFrame(stage: Stage, frame: Float64Array): void {
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   LIMB_NAMES.forEach((_, limbIndex) => {
     const offset = getLimbOffset(limbIndex);
     const limb = getLimb(stage.body, limbIndex);

@@ -85,7 +85,7 @@ function getScreenDirections({ camera: [azimuth, elevation] }: Motion): Vector[]
 function samplePoints(stage: Stage, timeline: Timeline, phase: number): Vector[] {
   const frame = new Float64Array(CHANNEL_COUNT);
   sampleTimeline(timeline, phase, frame);
-  const { boneTransforms } = stage.applyFrame(frame, false);
+  const { boneTransforms } = stage.applyFrame(frame);
   const bodyPoints = stage.torsoClusters.body.flatMap(({ vertices }) =>
     vertices
       .filter((_, index) => index % VERTEX_STEP === 0)

@@ -133,7 +133,7 @@ export function writeHandTarget(
   handTarget: Triple,
 ): void {
   const targetFrame = arm.referenceFrame ?? 'chest';
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   const space = structuredClone(getFrameTransform(stage.body, limbIndex, targetFrame));
   const isArmScaled = ['chest', 'oppositeUpperArm', 'oppositeForearm'].includes(targetFrame);
   const origin = targetFrame === 'chest' ? getShoulderCenterOffset(stage) : createVector();

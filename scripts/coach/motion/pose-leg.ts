@@ -90,7 +90,7 @@ export function restOnSurface(
   limbIndex: number,
   height: number,
 ): void {
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   const depth =
     getContactTransform(stage, limbIndex).position.y -
     findLowestLimbPoint(stage, limbIndex, 'end').value;

@@ -186,4 +186,3 @@ export type MotionInput = z.input<typeof motionSchema>;
 export type Presets = z.infer<typeof presetsSchema>;
 export type Anchor = NonNullable<PoseChange['anchor']>;
 export type TorsoRegion = (typeof TORSO_REGIONS)[number];
-export type LimbRegion = keyof typeof LIMB_REGIONS;

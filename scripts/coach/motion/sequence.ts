@@ -8,7 +8,7 @@ const TIME_TOLERANCE = 1e-6;
 /** A hand or foot this near to the floor is on it. */
 const GROUNDED_HEIGHT = 0.02;
 /** Contacts nearer to each other than this are the same one; farther apart, they are a step. */
-export const MIN_STEP_LENGTH = 0.04;
+const MIN_STEP_LENGTH = 0.04;
 
 export interface Sequence {
   times: number[];

@@ -13,7 +13,7 @@ const MAX_AUTOMATIC_SHIFT = 0.08;
 const POSITION_VARIABLES = ['position.x', 'position.y', 'position.z'];
 const COMPONENT_INDICES: Record<string, number> = { x: 0, y: 1, z: 2, pitch: 0, twist: 1, roll: 2 };
 /** Soft tissue gives way under the body's weight. */
-export const TORSO_CONTACT_DEPTH = 0.004;
+const TORSO_CONTACT_DEPTH = 0.004;
 
 export interface SolvedSpec {
   spec: PoseSpec;

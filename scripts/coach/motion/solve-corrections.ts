@@ -34,7 +34,7 @@ const STRAIGHTNESS_WEIGHT = 0.4;
 const OFFSET_WEIGHT = 0.04;
 const LIMB_INDICES = LIMB_NAMES.map((_, limbIndex) => limbIndex);
 
-/** One frame per time of `getCorrectionTimes`; `timeline` must not have corrections yet. */
+/** One frame per correction sample; `timeline` must not have corrections yet. */
 export function solveCorrections(
   stage: Stage,
   timeline: Timeline,
@@ -73,7 +73,7 @@ function solveSegment(stage: Stage, timeline: Timeline, segment: Segment): Float
     const frame = sampleFrame(progress);
     const anchorPosition = new Float64Array(3);
     sampleSpline(anchorSpline, startTime + (endTime - startTime) * progress, anchorPosition);
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const anchorOffset = subtract(
       readVector(createVector(), anchorPosition),
       getAnchorPosition(stage, anchor),
@@ -104,7 +104,7 @@ function measureBoundary(
   segment: Segment,
   frame: Float64Array,
 ): { torsoHeight: number; endHeights: number[]; flexions: number[] } {
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   return {
     torsoHeight: measureContactHeight(stage, segment),
     endHeights: LIMB_INDICES.map((limbIndex) => findLowestLimbPoint(stage, limbIndex, 'end').value),
@@ -132,7 +132,7 @@ function createAnchorSpline(stage: Stage, { poses }: Timeline, anchor: Anchor): 
   const positions = poses.values.map((knot) => {
     const frame = new Float64Array(CHANNEL_COUNT);
     frame.set(knot);
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     const { x, y, z } = getAnchorPosition(stage, anchor);
     return Float64Array.of(x, y, z);
   });
@@ -160,7 +160,7 @@ function placeTorso(
   };
   const solution = solveLeastSquares(3, (values) => {
     writeOffset(values);
-    stage.applyFrame(frame, false);
+    stage.applyFrame(frame);
     return [
       measureContactHeight(stage, segment) - torsoHeight,
       ...measureSupportErrors(stage, frame).filter((_, limbIndex) => isHeld(segment, limbIndex)),

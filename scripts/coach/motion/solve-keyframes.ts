@@ -73,7 +73,7 @@ export function solveKeyframes(stage: Stage, motion: Motion): SolvedPose[] {
 function inheritSpec(stage: Stage, { spec, frame }: SolvedPose, keyframe: Keyframe): PoseSpec {
   const constraints = spec.constraints.filter(isFlexionConstraint);
   if (!keyframe.anchor) return { ...spec, constraints };
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   const { x, y, z } = scale(getAnchorPosition(stage, keyframe.anchor), 1 / stage.scale);
   return { ...spec, constraints, position: [x, y, z] };
 }
@@ -124,7 +124,7 @@ function buildClearFrame(stage: Stage, spec: PoseSpec): Float64Array {
   restHeadOnFloor(stage, frame);
   resolveCollisions(stage, frame);
   bakeFrame(stage, frame);
-  stage.applyFrame(frame, false);
+  stage.applyFrame(frame);
   return frame;
 }
 
