@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { mergeClasses } from '@/components/ui/class-names';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { colors, durationsMs } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { PlayerController } from '@/hooks/player/player-controller';
 import { usePlayerSize } from '@/hooks/player/use-player-size';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
-
-const FADE_IN_STYLE = {
-  flex: 1,
-  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
-  animationDuration: durationsMs.slow,
-};
 
 interface PlayerTipProps {
   controller: PlayerController;
@@ -28,17 +21,15 @@ export function PlayerTip({ controller, tips }: PlayerTipProps): ReactElement {
   return (
     <View className="min-h-[60px] flex-row items-center gap-3 rounded-row bg-raised px-3.5 py-1.5">
       <Icon name="lightbulb-on-outline" color={colors.accent} />
-      <Animated.View key={tip} style={FADE_IN_STYLE}>
-        <Text
-          maxFontSizeMultiplier={1.3}
-          className={mergeClasses(
-            'font-medium text-foreground',
-            isCompact ? 'text-[15px] leading-[20px]' : 'text-[17px] leading-[22px]',
-          )}
-        >
-          {tip}
-        </Text>
-      </Animated.View>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        className={mergeClasses(
+          'flex-1 font-medium text-foreground',
+          isCompact ? 'text-[15px] leading-[20px]' : 'text-[17px] leading-[22px]',
+        )}
+      >
+        {tip}
+      </Text>
     </View>
   );
 }
