@@ -18,7 +18,7 @@ const THREE_QUARTER_AZIMUTH = 32;
 const FLOOR_WORK_ELEVATION = 30;
 
 const ENCODER_ARGUMENTS = [
-  ...['-c:v', 'libx264', '-preset', 'slow', '-crf', '27', '-threads', '1'],
+  ...['-c:v', 'libx264', '-preset', 'slow', '-crf', '26', '-threads', '1'],
   // The sRGB transfer tag keeps the background equal to the card that surrounds the video.
   ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
   ...['-color_range', 'tv', '-movflags', '+faststart'],
