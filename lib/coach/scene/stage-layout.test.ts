@@ -25,3 +25,11 @@ test('extends the mat under a chair that is turned to face the body', () => {
 
   expect(mat.centerZ + mat.halfLength).toBeCloseTo(1.555);
 });
+
+test('widens the wall to 0.05 m past outstretched hands', () => {
+  const framingPoints = [-0.6, 1.5, 0, 0.6, 1.5, 0];
+
+  const { wallSize } = calculateStageLayout({ ...STANDING, framingPoints });
+
+  expect(wallSize.width).toBeCloseTo(1.3);
+});

@@ -12,19 +12,26 @@ export interface MatLayout {
   cornerRadius: number;
 }
 
+/** World meters; `SupportObject.scale` does not apply. */
+interface WallSize {
+  width: number;
+  height: number;
+}
+
 export interface StageLayout {
   isFloorWork: boolean;
   mat: MatLayout;
-  wallHeight: number;
+  wallSize: WallSize;
   /** Extreme points of the body, dumbbells and support object over the whole loop. */
   subjectPoints: Point[];
   matPoints: Point[];
 }
 
-export const WALL_WIDTH = 0.9;
 export const WALL_THICKNESS = 0.05;
 
+const MIN_WALL_WIDTH = 0.9;
 const MIN_WALL_HEIGHT = 1.1;
+const WALL_MARGIN = 0.05;
 const MAX_FLOOR_WORK_HEIGHT = 1.15;
 const MAT_MARGIN = 0.1;
 const MIN_MAT_HALF_SIZE = 0.33;
@@ -40,9 +47,13 @@ type StagedMotion = Pick<CompiledMotion, 'framingPoints' | 'floorBounds' | 'supp
 export function calculateStageLayout(motion: StagedMotion): StageLayout {
   const bodyPoints = groupPoints(motion.framingPoints);
   const bodyHeight = Math.max(...bodyPoints.map(([, y]) => y));
-  const wallHeight = Math.max(MIN_WALL_HEIGHT, bodyHeight + 0.05);
+  const bodyHalfWidth = Math.max(...bodyPoints.map(([x]) => Math.abs(x)));
+  const wallSize = {
+    width: Math.max(MIN_WALL_WIDTH, 2 * (bodyHalfWidth + WALL_MARGIN)),
+    height: Math.max(MIN_WALL_HEIGHT, bodyHeight + WALL_MARGIN),
+  };
   const support = motion.supportObject;
-  const supportPoints = support ? listSupportPoints(support, wallHeight) : [];
+  const supportPoints = support ? listSupportPoints(support, wallSize) : [];
   // Floor work gets a mat as long as the body, including the limbs that stay in the air.
   const isFloorWork = bodyHeight <= MAX_FLOOR_WORK_HEIGHT;
   const centerLinePoints = isFloorWork ? bodyPoints.map(([, , z]): Point => [0, 0, z]) : [];
@@ -52,7 +63,7 @@ export function calculateStageLayout(motion: StagedMotion): StageLayout {
   return {
     isFloorWork,
     mat,
-    wallHeight,
+    wallSize,
     subjectPoints: [...bodyPoints, ...supportPoints],
     matPoints: listMatPoints(mat),
   };
@@ -66,14 +77,18 @@ function groupPoints(coordinates: readonly number[]): Point[] {
   ]);
 }
 
-function listSupportPoints(support: SupportObject, wallHeight: number): Point[] {
+function listSupportPoints(support: SupportObject, wallSize: WallSize): Point[] {
   const { seatWidth, seatHeight, seatDepth, backrestHeight, backrestThickness } = CHAIR;
   const backZ = -seatDepth - backrestThickness;
   const localPoints = [-0.5, 0.5].flatMap((side): Point[] =>
     support.type === 'wall'
       ? [
-          [side * WALL_WIDTH, 0, -WALL_THICKNESS],
-          [side * WALL_WIDTH, wallHeight / support.scale, -WALL_THICKNESS],
+          [(side * wallSize.width) / support.scale, 0, -WALL_THICKNESS],
+          [
+            (side * wallSize.width) / support.scale,
+            wallSize.height / support.scale,
+            -WALL_THICKNESS,
+          ],
         ]
       : [
           [side * seatWidth, 0, 0],

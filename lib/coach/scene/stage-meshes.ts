@@ -15,7 +15,7 @@ import {
 } from 'three';
 
 import { SHADOW_CAPSULE_COUNT } from '../pose/pose';
-import { WALL_THICKNESS, WALL_WIDTH } from './stage-layout';
+import { WALL_THICKNESS } from './stage-layout';
 
 /**
  * Stage layers output premultiplied alpha and skip the depth buffer: they are drawn in order
@@ -104,9 +104,9 @@ export function createMat(size: Float32Array): Mesh {
   });
 }
 
-/** A translucent slab of height 1 behind the plane z = 0, which never hides the coach. */
+/** A translucent slab of width and height 1 behind the plane z = 0, which never hides the coach. */
 export function createWall(): Mesh {
-  const geometry = new BoxGeometry(WALL_WIDTH, 1, WALL_THICKNESS);
+  const geometry = new BoxGeometry(1, 1, WALL_THICKNESS);
   return createLayer(geometry.translate(0, 0.5, -WALL_THICKNESS / 2), {
     side: FrontSide,
     vertexShader: /* glsl */ `

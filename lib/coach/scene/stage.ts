@@ -70,7 +70,8 @@ export function createStage({ hasGlow, hasFloor }: StageLayers): Stage {
       const support = type === 'chair' ? chair : wall;
       support.position.set(x, 0, z);
       support.rotation.y = MathUtils.degToRad(yawDegrees);
-      support.scale.set(scale, type === 'chair' ? scale : layout.wallHeight, scale);
+      chair.scale.setScalar(scale);
+      wall.scale.set(layout.wallSize.width, layout.wallSize.height, scale);
     },
 
     setPose(pose) {
