@@ -29,7 +29,7 @@ const ALLOWED_IMPORTS = {
     'lib/store/actions',
   ],
   hooks: ['constants', 'lib/domain', 'lib/catalog', 'lib/services', 'lib/store'],
-  constants: [],
+  constants: ['assets/generated/fonts'],
   'lib/domain': [],
   'lib/catalog': ['assets', 'data', 'lib/domain'],
   'lib/store': ['lib/domain', 'lib/catalog', 'lib/services'],

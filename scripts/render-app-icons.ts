@@ -36,12 +36,12 @@ const BACKGROUND = `
   </linearGradient>
   <rect x="-512" y="-512" width="1024" height="1024" fill="url(#background)"/>`;
 
+const ICON = BACKGROUND + drawMark(0.92, colors.foreground, colors.accent);
+
 const IMAGES = [
-  {
-    name: 'icon',
-    size: 1024,
-    content: BACKGROUND + drawMark(0.92, colors.foreground, colors.accent),
-  },
+  { name: 'icon', size: 1024, content: ICON },
+  // Screens show the icon at up to 84 pt.
+  { name: 'logo', size: 256, content: ICON },
   // Android may crop an adaptive icon to the central 61% of its width.
   { name: 'adaptive-icon', size: 1024, content: drawMark(0.62, colors.foreground, colors.accent) },
   { name: 'splash-icon', size: 512, content: drawMark(0.76, colors.foreground, colors.accent) },

@@ -5,7 +5,7 @@ export function AppLogo({ size }: { size: number }): ReactElement {
   return (
     <Image
       aria-hidden
-      source={require('@/assets/images/icon.png')}
+      source={require('@/assets/images/logo.png')}
       style={{ width: size, height: size, borderRadius: size * 0.24 }}
     />
   );
