@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { Text } from '@/components/ui/text';
 import { durationsMs } from '@/constants/theme';
 import type { ProfileDraft } from '@/lib/domain/profile-draft';
@@ -23,9 +24,8 @@ export function StepLayout({ title, subtitle, children }: StepLayoutProps): Reac
 
   return (
     <Animated.View entering={FadeIn.duration(durationsMs.normal)} style={styles.root}>
-      <ScrollView
+      <FormScrollView
         contentContainerClassName="grow gap-3 px-5 pb-3 pt-1"
-        keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
       >
         <View className="gap-1 pb-2">
@@ -37,7 +37,7 @@ export function StepLayout({ title, subtitle, children }: StepLayoutProps): Reac
           </Text>
         </View>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </Animated.View>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity, colors, durationsMs } from '@/constants/theme';
 
+import { FormScrollView } from './form-scroll-view';
 import { Text } from './text';
 
 interface DialogProps {
@@ -19,6 +20,9 @@ interface DialogProps {
   actions?: ReactNode;
 }
 
+/** One of several questions that share a Dialog, because iOS can drop a modal that replaces another. */
+export type DialogPrompt = Pick<DialogProps, 'title' | 'message' | 'actions'>;
+
 export function Dialog({
   isOpen,
   onClose,
@@ -28,6 +32,12 @@ export function Dialog({
   actions,
 }: DialogProps): ReactElement | null {
   const insets = useSafeAreaInsets();
+
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the buttons.
+  useLayoutEffect(() => {
+    if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
 
   return (
@@ -46,10 +56,9 @@ export function Dialog({
               onAccessibilityEscape={onClose}
               className="shrink gap-5 rounded-dialog border border-border bg-card p-5"
             >
-              <ScrollView
+              <FormScrollView
                 className="grow-0"
                 contentContainerClassName="gap-4"
-                keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
               >
                 <View className="gap-2">
@@ -59,7 +68,7 @@ export function Dialog({
                   {message ? <Text className="text-[15px] leading-[22px]">{message}</Text> : null}
                 </View>
                 {children}
-              </ScrollView>
+              </FormScrollView>
               {actions ? <View className="gap-2">{actions}</View> : null}
             </View>
           </View>

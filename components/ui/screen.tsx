@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/theme';
 
 import { mergeClasses } from './class-names';
+import { FormScrollView } from './form-scroll-view';
 
 interface ScreenProps {
   children: ReactNode;
@@ -51,14 +52,13 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             className="flex-1"
             contentContainerClassName={mergeClasses('grow gap-3 px-4 pb-6 pt-1', contentClassName)}
-            keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className={mergeClasses('flex-1', contentClassName)}>{children}</View>
         )}
