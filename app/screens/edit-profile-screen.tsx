@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { MeasurementFields } from '@/components/profile/measurement-fields';
-import { RegeneratePlanDialog } from '@/components/profile/regenerate-plan-dialog';
-import { ReplaceWeightDialog } from '@/components/profile/replace-weight-dialog';
+import { createRegeneratePlanPrompt } from '@/components/profile/regenerate-plan-prompt';
+import { createReplaceWeightPrompt } from '@/components/profile/replace-weight-prompt';
 import { TrainingFields } from '@/components/profile/training-fields';
 import { useProfileForm } from '@/components/profile/use-profile-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Dialog, type DialogPrompt } from '@/components/ui/dialog';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { FieldError } from '@/components/ui/field-error';
 import { Screen } from '@/components/ui/screen';
@@ -53,6 +54,25 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     else offerPlanOrSave(submission.weightKg);
   }
 
+  function createPrompt(): DialogPrompt | undefined {
+    if (confirmation?.kind === 'replaceWeight' && weightConflict) {
+      const { units } = draft;
+      return createReplaceWeightPrompt({ ...weightConflict, units, onChoose: offerPlanOrSave });
+    }
+    if (confirmation?.kind === 'regeneratePlan' && activePlan) {
+      return createRegeneratePlanPrompt({
+        currentDay: activePlan.currentDay,
+        hasAddedLimitations: draft.limitations.some(
+          (tag) => !initialDraft.limitations.includes(tag),
+        ),
+        onChoose: (regeneratesPlan) => saveAndLeave(confirmation.weightKg, regeneratesPlan),
+      });
+    }
+    return undefined;
+  }
+
+  const prompt = createPrompt();
+
   return (
     <Screen
       header={<ScreenHeader title="Edit profile" onBack={navigation.goBack} />}
@@ -68,24 +88,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         <MeasurementFields draft={draft} onChange={setDraft} showsErrors={showsErrors} />
       </Card>
       <TrainingFields draft={draft} onChange={setDraft} />
-      {confirmation?.kind === 'replaceWeight' && weightConflict && (
-        <ReplaceWeightDialog
-          {...weightConflict}
-          units={draft.units}
-          onChoose={offerPlanOrSave}
-          onClose={() => setConfirmation(null)}
-        />
-      )}
-      {confirmation?.kind === 'regeneratePlan' && activePlan && (
-        <RegeneratePlanDialog
-          currentDay={activePlan.currentDay}
-          hasAddedLimitations={draft.limitations.some(
-            (tag) => !initialDraft.limitations.includes(tag),
-          )}
-          onChoose={(regeneratesPlan) => saveAndLeave(confirmation.weightKg, regeneratesPlan)}
-          onClose={() => setConfirmation(null)}
-        />
-      )}
+      {prompt && <Dialog isOpen {...prompt} onClose={() => setConfirmation(null)} />}
       <DiscardDialog {...guard} />
     </Screen>
   );

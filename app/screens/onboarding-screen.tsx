@@ -9,10 +9,11 @@ import { StepHeader } from '@/components/onboarding/step-header';
 import { STEPS, useOnboardingFlow } from '@/components/onboarding/use-onboarding-flow';
 import { WeightStep } from '@/components/onboarding/weight-step';
 import { WelcomeStep } from '@/components/onboarding/welcome-step';
-import { ReplaceWeightDialog } from '@/components/profile/replace-weight-dialog';
+import { createReplaceWeightPrompt } from '@/components/profile/replace-weight-prompt';
 import { useProfileForm } from '@/components/profile/use-profile-form';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Dialog } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
 import { useAction, useStore } from '@/hooks/use-store';
 import { completeOnboarding, findPlanToKeep, skipOnboarding } from '@/lib/store/actions/profile';
@@ -91,10 +92,13 @@ export function OnboardingScreen(): ReactElement {
         onCancel={() => setOpenDialog(null)}
       />
       {openDialog === 'replaceWeight' && weightConflict && (
-        <ReplaceWeightDialog
-          {...weightConflict}
-          units={draft.units}
-          onChoose={(weightKg) => complete({ ...submission, weightKg })}
+        <Dialog
+          isOpen
+          {...createReplaceWeightPrompt({
+            ...weightConflict,
+            units: draft.units,
+            onChoose: (weightKg) => complete({ ...submission, weightKg }),
+          })}
           onClose={() => setOpenDialog(null)}
         />
       )}

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { showToast } from '@/components/ui/toast';
-import { useAction } from '@/hooks/use-store';
+import { useAction, useStore } from '@/hooks/use-store';
 import type { BackupData } from '@/lib/domain/backup';
 import { pickBackup, restoreBackup } from '@/lib/store/actions/backup';
 
@@ -24,6 +24,7 @@ interface RestoreFlowProps {
 export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
   const pick = useAction(pickBackup);
   const restore = useAction(restoreBackup);
+  const hasCheckpoint = useStore((state) => state.checkpoint !== null);
   const [step, setStep] = useState<RestoreStep>({ kind: 'idle' });
   const closeDialog = (): void => setStep({ kind: 'idle' });
 
@@ -53,16 +54,18 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
     }
   }
 
+  const checkpointNotice = hasCheckpoint ? ' Your unfinished workout is discarded.' : '';
   const isRestoring = step.kind === 'restoring';
 
   return (
     <>
       {renderTrigger(() => void chooseFile(), step.kind === 'reading')}
-      {'backup' in step && (
+      {/* Both steps share one Dialog, because iOS can drop a modal that replaces another. */}
+      {'backup' in step ? (
         <Dialog
           isOpen
           title="Restore this backup?"
-          message="It replaces your profile, settings, plans and history on this phone."
+          message={`It replaces your profile, settings, plans and history on this phone.${checkpointNotice}`}
           onClose={() => !isRestoring && closeDialog()}
           actions={
             <>
@@ -84,14 +87,15 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
         >
           <BackupComparison backup={step.backup} />
         </Dialog>
-      )}
-      {step.kind === 'failed' && (
-        <Dialog
-          isOpen
-          title="Couldn’t restore"
-          message={`${step.cause} Nothing on this phone has changed.`}
-          onClose={closeDialog}
-        />
+      ) : (
+        step.kind === 'failed' && (
+          <Dialog
+            isOpen
+            title="Couldn’t restore"
+            message={`${step.cause} Nothing on this phone has changed.`}
+            onClose={closeDialog}
+          />
+        )
       )}
     </>
   );

@@ -61,6 +61,18 @@ describe('Edit profile', () => {
     expect((await getStoredData(services)).weightEntries).toMatchObject([{ date: TODAY, kg: 79 }]);
   });
 
+  it('asks both questions in one modal, which iOS cannot drop', async () => {
+    await openEditProfile({ weightEntries: [buildWeightEntry({ kg: 80 })] });
+    fireEvent.changeText(screen.getByLabelText('Weight'), '79');
+    await press('Intermediate', 'radio');
+    await press('Save');
+    const firstHeading = screen.getByText('Replace today’s weight?');
+
+    await press('Replace with 79 kg');
+
+    expect(firstHeading).toHaveTextContent('Build a new plan?');
+  });
+
   it('replaces the plan when the user asks for a new one', async () => {
     const services = await openEditProfile({ plans: [buildPlan({ currentDay: 6 })] });
     await press('Intermediate', 'radio');
