@@ -1,10 +1,11 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PremiumProvider } from '@/components/premium/premium-provider';
 import { WriteErrorBanner } from '@/components/storage/write-error-banner';
 import { type HapticKind, HapticsContext } from '@/components/ui/haptics';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { ToastHost } from '@/components/ui/toast';
 import { useAppStore } from '@/hooks/use-store';
 
@@ -24,16 +25,19 @@ export function AppContent(): ReactElement {
 
   return (
     <HapticsContext value={playHaptic}>
-      <NavigationContainer theme={NAVIGATION_THEME}>
-        <PremiumProvider>
-          <BottomSheetModalProvider>
-            <StackNavigator />
-            <ServiceHost />
-          </BottomSheetModalProvider>
-        </PremiumProvider>
-      </NavigationContainer>
+      {/* Measures its own insets, so that the bottom one is zero while the banner covers it. */}
+      <SafeAreaProvider>
+        <NavigationContainer theme={NAVIGATION_THEME}>
+          <PremiumProvider>
+            <SheetProvider>
+              <StackNavigator />
+              <ServiceHost />
+            </SheetProvider>
+          </PremiumProvider>
+        </NavigationContainer>
+        <ToastHost />
+      </SafeAreaProvider>
       <WriteErrorBanner />
-      <ToastHost />
     </HapticsContext>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from '@/hooks/use-premium-overlay';
 
 /**
- * Belongs above `BottomSheetModalProvider`, which renders every sheet's content, so that a sheet
+ * Belongs above `SheetProvider`, which renders every sheet's content, so that a sheet
  * can open the Paywall. `PremiumOverlayHost` belongs below it.
  */
 export function PremiumProvider({ children }: { children: ReactNode }): ReactElement {

@@ -12,6 +12,7 @@ import { colors, radii } from '@/constants/theme';
 
 import { mergeClasses } from './class-names';
 import { IconButton } from './icon-button';
+import { SheetContainer } from './sheet-provider';
 import { Text } from './text';
 
 interface SheetProps {
@@ -64,6 +65,7 @@ function PresentedSheet({
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + 8}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
