@@ -22,10 +22,10 @@ import { formatSetTarget } from '@/lib/domain/workout/set-labels';
 /** Longer names use a smaller font, because a second line would resize the coach. */
 const MAX_FULL_SIZE_NAME_LENGTH = 21;
 
-const NAME_CLASSES: Record<PlayerSize, { short: string; long: string }> = {
-  compact: { short: 'text-[22px] leading-[26px]', long: 'text-[17px] leading-[26px]' },
-  regular: { short: 'text-[26px] leading-[32px]', long: 'text-[20px] leading-[32px]' },
-  tall: { short: 'text-[28px] leading-[34px]', long: 'text-[22px] leading-[34px]' },
+const NAME_CLASSES: Record<PlayerSize, { row: string; short: string; long: string }> = {
+  compact: { row: 'h-11', short: 'text-[22px]', long: 'text-[17px]' },
+  regular: { row: 'h-12', short: 'text-[26px]', long: 'text-[20px]' },
+  tall: { row: 'h-[50px]', short: 'text-[28px]', long: 'text-[22px]' },
 };
 
 interface ExerciseHeadingProps {
@@ -54,7 +54,10 @@ export function ExerciseHeading({ state, history }: ExerciseHeadingProps): React
     <View>
       <Pressable
         aria-label={`${name}, instructions`}
-        className="-my-2 min-h-11 flex-row items-center justify-center gap-1.5 py-2"
+        className={mergeClasses(
+          '-my-2 flex-row items-center justify-center gap-1.5',
+          NAME_CLASSES[size].row,
+        )}
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: id })}
       >
         <Text

@@ -12,6 +12,8 @@ const CARD_INSET_WIDTH = 2 * (16 + 1 + 16);
 export const CHART_STYLE_PROPS = {
   height: 132,
   disableScroll: true,
+  // The axis has a fixed width, in which enlarged labels would be cut off.
+  allowFontScaling: false,
   noOfSections: AXIS_SECTION_COUNT,
   endSpacing: 0,
   rulesType: 'solid',

@@ -36,16 +36,16 @@ export function StatTile({
       )}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text
-        variant="stat"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className={mergeClasses(
-          value.length > MAX_FULL_SIZE_LENGTH && 'text-[18px] leading-[30px]',
-        )}
-      >
-        {value}
-      </Text>
+      <View className="min-h-[30px] w-full items-center justify-center">
+        <Text
+          variant="stat"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={mergeClasses(value.length > MAX_FULL_SIZE_LENGTH && 'text-[18px]')}
+        >
+          {value}
+        </Text>
+      </View>
       <Text variant="caption" className="text-center">
         {label}
       </Text>
