@@ -107,7 +107,8 @@ export function Ruler({
     <GestureDetector gesture={panGesture}>
       <View
         accessible
-        role="slider"
+        // iOS does not map role="slider" to the trait that lets VoiceOver adjust a control.
+        accessibilityRole="adjustable"
         aria-label={accessibilityLabel}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

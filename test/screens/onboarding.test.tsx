@@ -140,7 +140,7 @@ describe('Onboarding', () => {
   it('moves the ruler one tick for a screen reader increment', async () => {
     await launchApp();
     await continueTo('weight');
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
