@@ -50,6 +50,8 @@ export function CoachSurface({ playback, size, scale, fallback }: CoachSurfacePr
         <GlErrorBoundary>
           <GLView
             testID="coach-surface"
+            // A flattened wrapper can move its native child, which destroys the context for good on iOS.
+            collapsable={false}
             style={[styles.surface, size, { transform: [{ scale }] }]}
             onContextCreate={setGl}
           />

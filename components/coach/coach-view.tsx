@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   View,
@@ -14,6 +14,7 @@ import type { Gender } from '@/lib/domain/profile';
 
 import { CoachSurface, type Size } from './coach-surface';
 import { ExerciseThumbnail } from './exercise-thumbnail';
+import { useIsInViewport } from './use-is-in-viewport';
 import { useIsVisible } from './use-is-visible';
 
 const DEGREES_PER_DRAGGED_POINT = 0.6;
@@ -51,13 +52,23 @@ export function CoachView({
   className,
   style,
 }: CoachViewProps): ReactElement {
-  const settings = { animationKey, character, isMirrored, isPlaying, speed, getElapsedSeconds };
-  const [playback] = useState(() => createPlayback(settings));
-  useEffect(() => playback.updateSettings(settings));
-
   // Only a visible view holds a context: iOS stalls GL calls while the app is inactive, and
   // neither platform reliably restores a context that was hidden.
   const isVisible = useIsVisible();
+  const viewRef = useRef<View>(null);
+  const isInViewport = useIsInViewport(viewRef, isVisible && isPlaying);
+
+  const settings = {
+    animationKey,
+    character,
+    isMirrored,
+    isPlaying: isPlaying && isInViewport,
+    speed,
+    getElapsedSeconds,
+  };
+  const [playback] = useState(() => createPlayback(settings));
+  useEffect(() => playback.updateSettings(settings));
+
   const [sizes, setSizes] = useState<{ view: Size; surface: Size }>();
   const gesture = useMemo(
     () => createRotationGesture(playback).enabled(isRotatable),
@@ -97,7 +108,14 @@ export function CoachView({
   }
 
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} className={className} style={style}>
+    <View
+      ref={viewRef}
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      className={className}
+      style={style}
+    >
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           testID="coach-content"

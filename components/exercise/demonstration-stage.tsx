@@ -33,7 +33,12 @@ export function DemonstrationStage({
   return (
     <View className="flex-1">
       {/* Frozen rather than unmounted behind the video, so that it takes over without a delay. */}
-      <View aria-hidden={isVideoShown} className="flex-1">
+      <View
+        aria-hidden={isVideoShown}
+        // Otherwise hiding it gives the coach a new native parent, and Android drops the GL context.
+        collapsable={false}
+        className="flex-1"
+      >
         <CoachView
           {...coachProps}
           isPlaying={isPlaying && !isVideoShown}

@@ -58,7 +58,7 @@ export function ItemEditor({
 
   return (
     <View className="flex-1">
-      <View aria-hidden={isPicking} className="flex-1">
+      <View aria-hidden={isPicking} collapsable={false} className="flex-1">
         <Screen
           isScrollable={false}
           header={header}
