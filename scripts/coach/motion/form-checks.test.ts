@@ -66,6 +66,12 @@ describe('runFormChecks', () => {
     expect(listFailedChecks({ supportObject: { type: 'wall', z: 0 } })).toEqual(['support']);
   });
 
+  test('fails a forearm that passes through the abdomen', () => {
+    const leftArm = { preset: 'side', forearmDirection: [-1, 0, 0] };
+
+    expect(listFailedChecks({ keyframes: [{ time: 0, leftArm }] })).toEqual(['overlap']);
+  });
+
   test('fails a head twisted by 120 degrees', () => {
     expect(listFailedChecks({ keyframes: [{ time: 0, head: [0, 120, 0] }] })).toEqual(['range']);
   });
