@@ -7,7 +7,7 @@ import { composeTurns, rotate } from './geometry';
 import { getDumbbellCorners, getDumbbellIndices } from './measurements';
 import type { Motion } from './schema';
 import type { Sequence } from './sequence';
-import { skinPosition } from './skinned-mesh';
+import { skinPosition } from './skinning';
 import type { Stage } from './stage';
 
 const NEAR_FLOOR_HEIGHT = 0.1;
@@ -98,9 +98,15 @@ function samplePoints(stage: Stage, timeline: Timeline, phase: number): Vector[]
 }
 
 function findExtreme(points: Vector[], direction: Vector): Vector {
-  return points.reduce((best, point) =>
-    dotVectors(point, direction) > dotVectors(best, direction) ? point : best,
-  );
+  let extreme = points[0];
+  let maxDistance = -Infinity;
+  for (const point of points) {
+    const distance = point.x * direction.x + point.y * direction.y + point.z * direction.z;
+    if (distance <= maxDistance) continue;
+    extreme = point;
+    maxDistance = distance;
+  }
+  return extreme;
 }
 
 function getFloorBounds(points: Vector[]): FloorBounds {

@@ -17,7 +17,8 @@ import {
 import { hasOwnDumbbell } from '@/lib/coach/pose/write-props';
 
 import { add, subtract } from './geometry';
-import { skinNormal, skinPosition, transformPoint, type Cluster } from './skinned-mesh';
+import type { Cluster } from './skinned-mesh';
+import { skinNormal, skinPosition, transformPoint } from './skinning';
 import type { Stage } from './stage';
 
 export interface SurfacePoint {

@@ -10,7 +10,8 @@ import {
 
 import { getContactTransform } from './frame-channels';
 import { add, reflectForLimb, subtract } from './geometry';
-import { skinNormal, skinPosition, transformPoint, type Vertex } from './skinned-mesh';
+import type { Vertex } from './skinned-mesh';
+import { skinNormal, skinPosition, transformPoint } from './skinning';
 import type { Stage } from './stage';
 
 /** Half the thickness of the torso: a point farther than this from all skin is outside the body. */
