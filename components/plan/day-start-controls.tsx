@@ -10,7 +10,7 @@ import { useStartWorkout } from '@/hooks/use-start-workout';
 import { useWorkoutEstimate } from '@/hooks/use-workout-estimate';
 import { isPlanLocked } from '@/lib/domain/access';
 import { type DayTemplate, isRestDay, type Plan } from '@/lib/domain/plan';
-import { setDayRounds } from '@/lib/domain/plan-editing';
+import { setItemRounds } from '@/lib/domain/plan-editing';
 import { getDayStatus } from '@/lib/domain/plan-progress';
 
 import { getWholeMinutes } from './day-presentation';
@@ -25,7 +25,7 @@ function describeUnlocking(plan: Plan, dayIndex: number): string {
 export function DayStartControls({ plan, day }: { plan: Plan; day: DayTemplate }): ReactElement {
   const startWorkout = useStartWorkout();
   const { isPremium } = usePremiumAccess();
-  const shortItems = useMemo(() => setDayRounds(day, 1).items, [day]);
+  const shortItems = useMemo(() => setItemRounds(day.items, 1), [day]);
   const shortEstimate = useWorkoutEstimate(shortItems, { isPlanDay: true });
   const status = getDayStatus(plan, day.dayIndex);
   const source = { kind: 'planDay', planId: plan.id, dayIndex: day.dayIndex } as const;

@@ -28,3 +28,8 @@ it('keeps an accessory item one round below the others', () => {
   const { days } = setRemainingRounds(buildPlan({ items: [PLANK, PUSH_UP] }), 4);
   expect(days[0].items.map((item) => item.rounds)).toEqual([4, 3]);
 });
+
+it('resets an edited day to the rounds that the other days were given', () => {
+  const plan = setRemainingRounds(editDay(buildPlan({ items: [PLANK] }), 1, [PUSH_UP]), 5);
+  expect(resetDay(plan, 1).days[0].items).toEqual([{ ...PLANK, rounds: 5 }]);
+});

@@ -28,16 +28,20 @@ export function resetDay(plan: Plan, dayIndex: number): Plan {
   }));
 }
 
-/** Items that had fewer rounds than the rest of `day` keep that difference, down to one round. */
-export function setDayRounds(day: DayTemplate, rounds: number): DayTemplate {
-  const difference = rounds - Math.max(...day.items.map((item) => item.rounds));
-  const items = day.items.map((item) => ({
+/** Items that had fewer rounds than the others keep that difference, down to one round. */
+export function setItemRounds(items: readonly PlanItem[], rounds: number): PlanItem[] {
+  const difference = rounds - Math.max(...items.map((item) => item.rounds));
+  return items.map((item) => ({
     ...item,
     rounds: Math.max(ROUNDS_RANGE.min, item.rounds + difference),
   }));
-  return { ...day, items };
 }
 
+/** An edited day changes only in the items that a reset would restore. */
 export function setRemainingRounds(plan: Plan, rounds: number): Plan {
-  return mapRemainingDays(plan, (day) => (day.originalItems ? day : setDayRounds(day, rounds)));
+  return mapRemainingDays(plan, (day) =>
+    day.originalItems
+      ? { ...day, originalItems: setItemRounds(day.originalItems, rounds) }
+      : { ...day, items: setItemRounds(day.items, rounds) },
+  );
 }

@@ -36,23 +36,33 @@ function replaceRestrictedItems(
     workoutExerciseIds.push(alternative.id);
     replacedItems.push(replaceItemExercise(item, exercise, alternative));
   }
-  return replacedItems.sort((left, right) =>
-    compareWorkoutOrder(getExercise(left.exerciseId), getExercise(right.exerciseId)),
-  );
+  return replacedItems;
 }
 
 /**
  * Replaces each item that the user's limitations or exclusions rule out with its closest
  * floor-only alternative, and removes it when there is none. Other days are returned unchanged.
+ * An edited day keeps the user's order, and its `originalItems` are adapted too.
  */
 export function applyLimitations(
   days: readonly DayTemplate[],
   options: AlternativeOptions,
 ): DayTemplate[] {
   const getExercise = createExerciseLookup(options.exercises);
-  return days.map((day) =>
-    day.items.every((item) => isPermitted(getExercise(item.exerciseId), options))
-      ? day
-      : { ...day, items: replaceRestrictedItems(day.items, options, getExercise) },
-  );
+  const arePermitted = (items: readonly PlanItem[]): boolean =>
+    items.every((item) => isPermitted(getExercise(item.exerciseId), options));
+  const replace = (items: readonly PlanItem[]): PlanItem[] =>
+    replaceRestrictedItems(items, options, getExercise);
+  const replaceAndSort = (items: readonly PlanItem[]): PlanItem[] =>
+    replace(items).sort((left, right) =>
+      compareWorkoutOrder(getExercise(left.exerciseId), getExercise(right.exerciseId)),
+    );
+
+  return days.map((day) => {
+    const { items, originalItems } = day;
+    if (arePermitted(items) && arePermitted(originalItems ?? [])) return day;
+    return originalItems
+      ? { ...day, items: replace(items), originalItems: replaceAndSort(originalItems) }
+      : { ...day, items: replaceAndSort(items) };
+  });
 }

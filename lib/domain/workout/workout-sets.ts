@@ -86,7 +86,3 @@ export function getMainSets(sets: readonly WorkoutSet[]): WorkoutSet[] {
 export function countItems(sets: readonly WorkoutSet[]): number {
   return new Set(sets.map((set) => set.itemIndex)).size;
 }
-
-export function limitToOneRound(items: readonly PlanItem[]): PlanItem[] {
-  return items.map((item) => ({ ...item, rounds: 1 }));
-}

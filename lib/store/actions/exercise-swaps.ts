@@ -58,9 +58,16 @@ function replaceInItems(
   const { exerciseId, replacementId } = request;
   const itemIds = items.map((item) => item.exerciseId);
   if (!itemIds.includes(exerciseId)) return items;
+  const chosenExercise = getExercise(replacementId);
   const replacement = itemIds.includes(replacementId)
-    ? getAlternatives(context, exerciseId, itemIds).at(0)
-    : getExercise(replacementId);
+    ? findAlternatives({
+        ...getExerciseConstraints(context),
+        // A premium exercise that the user did not choose would lock the day after a lapse.
+        hasPremium: chosenExercise.premium,
+        exercise: getExercise(exerciseId),
+        workoutExerciseIds: itemIds,
+      }).at(0)
+    : chosenExercise;
   return items.flatMap((item) => {
     if (item.exerciseId !== exerciseId) return item;
     return replacement ? replaceItemExercise(item, getExercise(exerciseId), replacement) : [];

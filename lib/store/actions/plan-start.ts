@@ -3,7 +3,7 @@ import { findPlanTemplate, getPlanTemplate } from '@/lib/catalog/plan-templates'
 import type { Level } from '@/lib/domain/exercise';
 import { createPlan, type PlanContent } from '@/lib/domain/new-plan';
 import type { Plan } from '@/lib/domain/plan';
-import { setDayRounds } from '@/lib/domain/plan-editing';
+import { setItemRounds } from '@/lib/domain/plan-editing';
 import { abandonPlan, findActivePlan } from '@/lib/domain/plan-progress';
 import { generatePlanDays } from '@/lib/domain/planning/generate-plan';
 import { applyLimitations } from '@/lib/domain/planning/limitations';
@@ -35,9 +35,10 @@ export function buildTemplatePlan(context: StoreContext, templateId: string): Pl
     level,
     hasPremium: level === 'advanced',
   };
-  const days = applyLimitations(templateDays, constraints).map((day) =>
-    setDayRounds(day, defaultRounds),
-  );
+  const days = applyLimitations(templateDays, constraints).map((day) => ({
+    ...day,
+    items: setItemRounds(day.items, defaultRounds),
+  }));
   return { title, source: 'template', templateId, level, days };
 }
 

@@ -15,12 +15,12 @@ import { createPlayerProgress } from '@/lib/domain/workout/player-state';
 import {
   createSetExercise,
   createWorkoutSets,
-  limitToOneRound,
   type SetExercise,
   type WorkoutSet,
 } from '@/lib/domain/workout/workout-sets';
 
 import type { StoreContext, StoreState } from '../store-context';
+import { setItemRounds } from '@/lib/domain/plan-editing';
 
 function findSourceContent(
   { plans, routines }: StoreState,
@@ -33,7 +33,7 @@ function findSourceContent(
   const plan = plans.find(({ id }) => id === source.planId);
   const day = plan?.days.find(({ dayIndex }) => dayIndex === source.dayIndex);
   return (
-    day && { title: day.title, items: source.isShort ? limitToOneRound(day.items) : day.items }
+    day && { title: day.title, items: source.isShort ? setItemRounds(day.items, 1) : day.items }
   );
 }
 
