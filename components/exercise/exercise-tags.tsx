@@ -8,6 +8,7 @@ import { colors, levelColors } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { isNewExercise } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/domain/exercise';
+import { formatAmount, getDefaultAmount } from '@/lib/domain/item-editing';
 
 const EQUIPMENT_TAGS = {
   chair: { label: 'Chair', icon: 'seat-outline' },
@@ -24,7 +25,7 @@ export function ExerciseTags({ exercise }: { exercise: Exercise }): ReactElement
       <Tag label={LEVEL_LABELS[level]} color={levelColors[level]} />
       {category !== 'strength' && <Tag label={CATEGORY_LABELS[category]} color={colors.info} />}
       <Tag
-        label={formatDefaultAmount(exercise)}
+        label={formatAmount(getDefaultAmount(exercise), exercise.isUnilateral)}
         icon={mode === 'reps' ? 'repeat' : 'timer-outline'}
         color={colors.subdued}
       />
@@ -40,9 +41,4 @@ export function ExerciseTags({ exercise }: { exercise: Exercise }): ReactElement
       ))}
     </View>
   );
-}
-
-function formatDefaultAmount({ defaultReps, defaultSeconds, isUnilateral }: Exercise): string {
-  const amount = defaultReps ? formatCount(defaultReps, 'rep') : `${defaultSeconds} s`;
-  return isUnilateral ? `${amount} each side` : amount;
 }

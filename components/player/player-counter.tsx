@@ -12,6 +12,8 @@ import type { PlayerSnapshot } from '@/lib/domain/workout/player-cues';
 import { getCurrentSet } from '@/lib/domain/workout/player-state';
 
 import { getPhaseColor } from './phase-color';
+import { getExercise } from '@/lib/catalog/exercises';
+import type { Exercise } from '@/lib/domain/exercise';
 
 const FONT_SIZES: Record<PlayerSize, number> = { compact: 96, regular: 96, tall: 116 };
 
@@ -21,8 +23,13 @@ interface CounterContent {
   accessibilityLabel: string;
 }
 
+function formatSideSuffix({ isUnilateral, isAlternating }: Exercise): string {
+  if (isUnilateral) return '\neach side';
+  return isAlternating ? '\nin total' : '';
+}
+
 function getCounterContent({ state, readout }: PlayerSnapshot): CounterContent {
-  const { target, isUnilateral } = getCurrentSet(state);
+  const { target, exerciseId } = getCurrentSet(state);
   const { remainingSec, repNumber } = readout;
   if (remainingSec !== null || target.mode === 'timed') {
     const seconds = remainingSec ?? 0;
@@ -34,7 +41,7 @@ function getCounterContent({ state, readout }: PlayerSnapshot): CounterContent {
     return { value: String(repNumber), unit, accessibilityLabel: `Rep ${repNumber} ${unit}` };
   }
   const noun = target.reps === 1 ? 'rep' : 'reps';
-  const unit = isUnilateral ? `${noun}\neach side` : noun;
+  const unit = `${noun}${formatSideSuffix(getExercise(exerciseId))}`;
   const accessibilityLabel = `${target.reps} ${unit.replace('\n', ' ')}`;
   return { value: String(target.reps), unit, accessibilityLabel };
 }

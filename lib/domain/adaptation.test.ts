@@ -1,6 +1,7 @@
 import { buildPlan, buildSession, NOW, TODAY } from '@/test/builders';
 
 import { adaptPlan, findAdaptationReason } from './adaptation';
+import { getExercise } from '@/lib/catalog/exercises';
 
 const PLAN = buildPlan({ currentDay: 3 });
 
@@ -43,10 +44,17 @@ describe('adaptPlan', () => {
     [1, 'absence', 1],
     [200, 'veryEasy', 200],
   ] as const)('changes %i reps after %s to %i', (reps, reason, expectedReps) => {
-    expect(adaptPlan(buildRepsPlan(reps), reason).days[1].items[0].reps).toBe(expectedReps);
+    expect(adaptPlan(buildRepsPlan(reps), reason, getExercise).days[1].items[0].reps).toBe(
+      expectedReps,
+    );
   });
 
   it('leaves finished days unchanged', () => {
-    expect(adaptPlan(buildRepsPlan(20), 'veryHard').days[0].items[0].reps).toBe(20);
+    expect(adaptPlan(buildRepsPlan(20), 'veryHard', getExercise).days[0].items[0].reps).toBe(20);
   });
+});
+
+it('lowers the reps of an alternating exercise by a whole pair', () => {
+  const plan = buildPlan({ items: [{ exerciseId: 'reverse-lunge', reps: 8, rounds: 1 }] });
+  expect(adaptPlan(plan, 'veryHard', getExercise).days[0].items[0].reps).toBe(6);
 });

@@ -1,8 +1,9 @@
-import { AMOUNT_RANGES, getAmount, replaceAmount } from './item-editing';
+import { getAmount, getAmountIncrement, normalizeAmount, replaceAmount } from './item-editing';
 import { countDaysBetween, type LocalDate } from './local-date';
 import type { Plan, PlanItem } from './plan';
 import { mapRemainingDays } from './plan-editing';
 import type { Session } from './session';
+import type { Exercise, ExerciseLookup } from './exercise';
 
 export const ADAPTATION_PERCENT = 15;
 
@@ -34,19 +35,21 @@ export function findAdaptationReason(
   return latest === VERY_EASY_FEELING ? 'veryEasy' : undefined;
 }
 
-function adaptItem(item: PlanItem, direction: 1 | -1): PlanItem {
+function adaptItem(item: PlanItem, exercise: Exercise, direction: 1 | -1): PlanItem {
   const { unit, value } = getAmount(item);
-  const { min, max } = AMOUNT_RANGES[unit];
-  const change = direction * Math.max(1, Math.round((value * ADAPTATION_PERCENT) / 100));
-  return replaceAmount(item, { unit, value: Math.min(max, Math.max(min, value + change)) });
+  const minChange = getAmountIncrement(exercise, unit);
+  const change = direction * Math.max(minChange, Math.round((value * ADAPTATION_PERCENT) / 100));
+  return replaceAmount(item, normalizeAmount(exercise, { unit, value: value + change }));
 }
 
 /** Raises or lowers the reps and seconds of the remaining days. */
-export function adaptPlan(plan: Plan, reason: AdaptationReason): Plan {
+export function adaptPlan(plan: Plan, reason: AdaptationReason, getExercise: ExerciseLookup): Plan {
   const direction = reason === 'veryEasy' ? 1 : -1;
+  const adapt = (item: PlanItem): PlanItem =>
+    adaptItem(item, getExercise(item.exerciseId), direction);
   return mapRemainingDays(plan, (day) => ({
     ...day,
-    items: day.items.map((item) => adaptItem(item, direction)),
-    originalItems: day.originalItems?.map((item) => adaptItem(item, direction)),
+    items: day.items.map(adapt),
+    originalItems: day.originalItems?.map(adapt),
   }));
 }

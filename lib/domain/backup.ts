@@ -39,7 +39,7 @@ const backupDataSchema = z.object({
   sessions: createUniqueListSchema(sessionSchema).transform(sortSessions),
 });
 
-const BACKUP_COLLECTION_NAMES = backupDataSchema.keyof().options;
+export const BACKUP_COLLECTION_NAMES = backupDataSchema.keyof().options;
 
 const envelopeSchema = z.object({
   format: z.literal(FORMAT_NAME),
@@ -48,7 +48,7 @@ const envelopeSchema = z.object({
 });
 
 export type BackupData = z.infer<typeof backupDataSchema>;
-export type BackupCollectionName = keyof BackupData;
+type BackupCollectionName = keyof BackupData;
 
 export type BackupFault =
   | { kind: 'tooLarge' | 'empty' | 'truncated' | 'notBackup' | 'newerVersion' | 'unknownContent' }

@@ -1,7 +1,7 @@
 import { parseDecimalInput } from './measurement-input';
 import type { OwnedDumbbells } from './settings';
+import type { LoadUnit } from './loads/load-units';
 
-type LoadUnit = OwnedDumbbells['unit'];
 export type DumbbellField = 'load' | 'minLoad' | 'maxLoad' | 'step';
 
 export interface DumbbellInput extends Record<DumbbellField, string> {

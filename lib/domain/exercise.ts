@@ -53,6 +53,8 @@ export const exerciseSchema = z.strictObject({
   met: z.number().positive(),
   /** True when the full amount is performed on one side and then on the other. */
   isUnilateral: z.boolean(),
+  /** True when the sides take turns and each side is one repetition. Reps mode only. */
+  isAlternating: z.boolean().optional(),
   dumbbellCount: z.literal([0, 1, 2]),
   requiredEquipment: z.array(z.enum(['chair', 'wall'])),
   tags: z.array(strainTagSchema),

@@ -19,7 +19,10 @@ export function getAmount(item: PlanItem): Amount {
     : { unit: 'reps', value: item.reps };
 }
 
-export function getDefaultAmount(exercise: Exercise, unit: AmountUnit): Amount {
+export function getDefaultAmount(
+  exercise: Exercise,
+  unit: AmountUnit = exercise.mode === 'reps' ? 'reps' : 'seconds',
+): Amount {
   const catalogValue = unit === 'reps' ? exercise.defaultReps : exercise.defaultSeconds;
   return { unit, value: catalogValue ?? FALLBACK_AMOUNTS[unit] };
 }
@@ -32,8 +35,26 @@ export function replaceAmount(
 }
 
 export function createDefaultItem(exercise: Exercise, rounds: number): PlanItem {
-  const amount = getDefaultAmount(exercise, exercise.mode === 'reps' ? 'reps' : 'seconds');
-  return replaceAmount({ exerciseId: exercise.id, rounds }, amount);
+  return replaceAmount({ exerciseId: exercise.id, rounds }, getDefaultAmount(exercise));
+}
+
+/** The reps of an alternating exercise come in pairs, so that both sides do the same work. */
+export function getAmountIncrement(exercise: Exercise, unit: AmountUnit): number {
+  return exercise.isAlternating && unit === 'reps' ? 2 : 1;
+}
+
+/** The nearest amount that the app may prescribe for `exercise`. */
+export function normalizeAmount(exercise: Exercise, { unit, value }: Amount): Amount {
+  const increment = getAmountIncrement(exercise, unit);
+  const { min, max } = AMOUNT_RANGES[unit];
+  const limitedValue = Math.min(max, Math.max(min, increment, value));
+  return { unit, value: Math.round(limitedValue / increment) * increment };
+}
+
+/** For example, `1 rep`, `10 reps each side` or `30 s`. */
+export function formatAmount({ unit, value }: Amount, isUnilateral = false): string {
+  const repsNoun = value === 1 ? 'rep' : 'reps';
+  return `${value} ${unit === 'reps' ? repsNoun : 's'}${isUnilateral ? ' each side' : ''}`;
 }
 
 /** Returns undefined unless `text` is a whole number within the range of `unit`. */

@@ -3,6 +3,7 @@ import type { LocalDate } from '../local-date';
 import type { LoggedSet, Session } from '../session';
 import { formatLoad, type LoadUnit } from './load-units';
 import { compareLoads } from './owned-loads';
+import { formatAmount } from '../item-editing';
 
 /** The sets of one exercise in one Session; never empty. */
 export interface ExercisePerformance {
@@ -63,5 +64,5 @@ export function formatLoggedSet(
 ): string {
   const load = loadKg === undefined ? undefined : formatLoad(loadKg, unit, dumbbellCount);
   if (reps === undefined) return load ? `${seconds} s with ${load}` : `${seconds} s`;
-  return load ? `${reps} × ${load}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
+  return load ? `${reps} × ${load}` : formatAmount({ unit: 'reps', value: reps });
 }

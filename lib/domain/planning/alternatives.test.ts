@@ -115,6 +115,14 @@ describe('replaceItemExercise', () => {
     });
   });
 
+  it('gives an alternating exercise an even number of reps', () => {
+    const item = { exerciseId: 'goblet-squat', reps: 11, rounds: 3 };
+
+    expect(
+      replaceItemExercise(item, getExercise('goblet-squat'), getExercise('reverse-lunge')).reps,
+    ).toBe(12);
+  });
+
   it('converts seconds to reps', () => {
     const item = { exerciseId: 'wall-sit', seconds: 60, rounds: 3 };
 

@@ -1,5 +1,5 @@
 import type { Exercise, Level } from '../exercise';
-import { AMOUNT_RANGES, getAmount, getDefaultAmount, replaceAmount } from '../item-editing';
+import { getAmount, getDefaultAmount, normalizeAmount, replaceAmount } from '../item-editing';
 import type { PlanItem } from '../plan';
 import {
   areRelatedPatterns,
@@ -72,13 +72,10 @@ export function findAlternatives(query: AlternativeQuery): Exercise[] {
 /** Keeps the item's effort relative to the catalog default: 15 of 10 reps becomes 45 of 30 s. */
 export function replaceItemExercise(item: PlanItem, from: Exercise, to: Exercise): PlanItem {
   const amount = getAmount(item);
-  const unit = to.mode === 'reps' ? 'reps' : 'seconds';
-  const convertedValue = Math.round(
-    (amount.value * getDefaultAmount(to, unit).value) / getDefaultAmount(from, amount.unit).value,
-  );
-  const { min, max } = AMOUNT_RANGES[unit];
+  const { unit, value: defaultValue } = getDefaultAmount(to);
+  const value = (amount.value * defaultValue) / getDefaultAmount(from, amount.unit).value;
   return replaceAmount(
     { exerciseId: to.id, rounds: item.rounds },
-    { unit, value: Math.min(max, Math.max(min, convertedValue)) },
+    normalizeAmount(to, { unit, value }),
   );
 }

@@ -50,4 +50,15 @@ describe('createPlanItem', () => {
 
     expect(item.reps).toBe(10);
   });
+
+  it('rounds 11 reps of an alternating exercise to 12', () => {
+    const item = createPlanItem(getExercise('reverse-lunge'), {
+      level: 'advanced',
+      goal: 'buildMuscle',
+      dayIndex: 3,
+      rounds: 3,
+    });
+
+    expect(item.reps).toBe(12);
+  });
 });

@@ -1,5 +1,5 @@
 import type { Exercise, Level } from '../exercise';
-import { getDefaultAmount, replaceAmount } from '../item-editing';
+import { getDefaultAmount, normalizeAmount, replaceAmount } from '../item-editing';
 import type { PlanItem } from '../plan';
 import type { Goal } from '../profile';
 import { isCompound } from './exercise-traits';
@@ -33,11 +33,11 @@ export function createPlanItem(
   exercise: Exercise,
   { level, goal, dayIndex, rounds }: Prescription,
 ): PlanItem {
-  const { unit, value } = getDefaultAmount(exercise, exercise.mode === 'reps' ? 'reps' : 'seconds');
+  const { unit, value } = getDefaultAmount(exercise);
   const goalPercent = getGoalPercent(exercise, goal);
   const baseAmount = Math.round((value * LEVEL_PERCENT[level] * goalPercent) / 10_000);
   return replaceAmount(
     { exerciseId: exercise.id, rounds },
-    { unit, value: scaleAmount(baseAmount, dayIndex) },
+    normalizeAmount(exercise, { unit, value: scaleAmount(baseAmount, dayIndex) }),
   );
 }

@@ -1,6 +1,7 @@
 import { getCurrentSet, type PlayerProgress } from './player-state';
 import { getSideDurationMs, type Pacing } from './timing';
 import type { WorkoutSection, WorkoutSet } from './workout-sets';
+import { type Amount, formatAmount } from '../item-editing';
 
 export const SECTION_TITLES: Record<WorkoutSection, string> = {
   warmUp: 'Warm-up',
@@ -32,9 +33,9 @@ export function formatRoundPosition(progress: PlayerProgress): string | undefine
 /** For example, `10 reps` or `32 s each side`. Seconds are real time at the chosen speed. */
 export function formatSetTarget(set: WorkoutSet, pacing: Pacing): string {
   const { target } = set;
-  const amount =
+  const amount: Amount =
     target.mode === 'reps'
-      ? `${target.reps} ${target.reps === 1 ? 'rep' : 'reps'}`
-      : `${Math.ceil(getSideDurationMs(set, pacing) / 1000)} s`;
-  return set.isUnilateral ? `${amount} each side` : amount;
+      ? { unit: 'reps', value: target.reps }
+      : { unit: 'seconds', value: Math.ceil(getSideDurationMs(set, pacing) / 1000) };
+  return formatAmount(amount, set.isUnilateral);
 }

@@ -4,6 +4,7 @@ import { editDay, resetDay, setRemainingRounds } from '@/lib/domain/plan-editing
 import { findActivePlan, skipRestDay } from '@/lib/domain/plan-progress';
 
 import type { StoreContext } from '../store-context';
+import { getExercise } from '@/lib/catalog/exercises';
 
 /** Does nothing when no plan is active or `transform` returns its argument. */
 export function updateActivePlan(context: StoreContext, transform: (plan: Plan) => Plan): void {
@@ -39,7 +40,7 @@ export function answerAdaptationOffer(
 ): void {
   const adaptationAnsweredAt = context.services.clock.getNow().toISOString();
   updateActivePlan(context, (plan) => ({
-    ...(isAccepted ? adaptPlan(plan, reason) : plan),
+    ...(isAccepted ? adaptPlan(plan, reason, getExercise) : plan),
     adaptationAnsweredAt,
   }));
 }
