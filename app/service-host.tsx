@@ -8,9 +8,11 @@ import { useReminderSync } from '@/hooks/use-reminder-sync';
 import { useReminderTaps } from '@/hooks/use-reminder-taps';
 import { useStore } from '@/hooks/use-store';
 
-/** Mounted after the navigator, so that no platform service is called before Home is shown. */
+/** Mounted after the navigator, so that no platform service is called before the first screen. */
 export function ServiceHost(): ReactElement {
   const needsOnboarding = useStore((state) => state.needsOnboarding);
+  // Also runs during Onboarding, which is how "Delete all data" cancels the reminders.
+  useReminderSync();
 
   return (
     <>
@@ -24,7 +26,6 @@ export function ServiceHost(): ReactElement {
 /** Remounts after "Delete all data", which is how a purchase returns with the new Profile. */
 function ServiceLifecycle(): null {
   useEntitlementRefresh();
-  useReminderSync();
   useReminderTaps();
   useHealthQueue();
   return null;

@@ -16,8 +16,8 @@ export function useReminderTaps(): void {
 
   useEffect(() => {
     function openTodaysWorkout(): void {
-      const currentRouteName = navigation.getState()?.routes.at(-1)?.name ?? '';
-      if (UNINTERRUPTIBLE_ROUTES.includes(currentRouteName)) return;
+      const routes = navigation.getState()?.routes ?? [];
+      if (routes.some(({ name }) => UNINTERRUPTIBLE_ROUTES.includes(name))) return;
       // The tap can arrive before the foreground event that ends yesterday's rest day.
       refreshToday(store);
       const { plans, checkpoint } = store.getState();

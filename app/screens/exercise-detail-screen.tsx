@@ -24,6 +24,15 @@ export function ExerciseDetailScreen({
   const exercise = getExercise(route.params.exerciseId);
   const { isPremium, requirePremium } = usePremiumAccess();
   const isLocked = isExerciseLocked(exercise, isPremium);
+  const isAbovePlayer = navigation.getState().routes.some(({ name }) => name === 'Player');
+
+  function renderFooter(): ReactElement {
+    // The routine editor can start a workout, which must not open above the paused one.
+    if (isAbovePlayer)
+      return <Button label="Return to workout" onPress={() => navigation.goBack()} />;
+    if (!isLocked) return <AddToRoutineButton exerciseId={exercise.id} />;
+    return <Button label="Unlock with Premium" icon="crown" onPress={() => requirePremium()} />;
+  }
 
   return (
     <Screen
@@ -34,13 +43,7 @@ export function ExerciseDetailScreen({
           onBack={() => navigation.goBack()}
         />
       }
-      footer={
-        isLocked ? (
-          <Button label="Unlock with Premium" icon="crown" onPress={() => requirePremium()} />
-        ) : (
-          <AddToRoutineButton exerciseId={exercise.id} />
-        )
-      }
+      footer={renderFooter()}
     >
       {isLocked ? (
         <LockedExerciseCard exercise={exercise} />

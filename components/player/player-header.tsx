@@ -16,8 +16,8 @@ interface PlayerHeaderProps {
   title: string;
   state: PlayerState;
   onQuit: () => void;
-  /** Each button is shown only when its handler is given. */
-  onSwap?: () => void;
+  onSwap: () => void;
+  /** Absent while the main control pauses or resumes. */
   onPause?: () => void;
 }
 
@@ -57,9 +57,7 @@ export function PlayerHeader({
           </Text>
         </View>
         {onPause && <IconButton icon="pause" aria-label="Pause" onPress={onPause} />}
-        {onSwap && (
-          <IconButton icon="swap-horizontal" aria-label="Swap exercise" onPress={onSwap} />
-        )}
+        <IconButton icon="swap-horizontal" aria-label="Swap exercise" onPress={onSwap} />
       </View>
     </View>
   );

@@ -6,7 +6,6 @@ import { useActivePlan } from '@/hooks/use-active-plan';
 import { useAction } from '@/hooks/use-store';
 import type { Exercise } from '@/lib/domain/exercise';
 import { getCurrentSet, type PlayerState } from '@/lib/domain/workout/player-state';
-import { getMainSets } from '@/lib/domain/workout/workout-sets';
 import { createReplacement } from '@/lib/store/actions/workout';
 
 interface PlayerSwapSheetProps {
@@ -15,7 +14,7 @@ interface PlayerSwapSheetProps {
   onClose: () => void;
 }
 
-/** Open while mounted. A swap in a routine lasts for this workout only. */
+/** Open while mounted. A swap in a routine, warm-up or cool-down lasts for this workout only. */
 export function PlayerSwapSheet({
   controller,
   state,
@@ -26,7 +25,8 @@ export function PlayerSwapSheet({
   const set = getCurrentSet(state);
   // A resumed workout can belong to a plan that has since been replaced.
   const activePlanId = useActivePlan()?.id;
-  const isActivePlanDay = source.kind === 'planDay' && source.planId === activePlanId;
+  const isPlanItem =
+    set.section === 'main' && source.kind === 'planDay' && source.planId === activePlanId;
 
   function swapExercise(exercise: Exercise): void {
     controller.dispatch({ type: 'swapExercise', replacement: prepareReplacement(set, exercise) });
@@ -35,8 +35,8 @@ export function PlayerSwapSheet({
   return (
     <SwapSheet
       exerciseId={set.exerciseId}
-      workoutExerciseIds={getMainSets(state.sets).map(({ exerciseId }) => exerciseId)}
-      planDayIndex={isActivePlanDay ? source.dayIndex : undefined}
+      workoutExerciseIds={state.sets.map(({ exerciseId }) => exerciseId)}
+      planDayIndex={isPlanItem ? source.dayIndex : undefined}
       onSwap={swapExercise}
       onClose={onClose}
     />

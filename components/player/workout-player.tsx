@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PlayerController } from '@/hooks/player/player-controller';
-import { useExerciseHistory } from '@/hooks/player/use-exercise-history';
+import { useExerciseHistory } from '@/hooks/use-exercise-history';
 import { usePlayerClock } from '@/hooks/player/use-player-clock';
 import { usePlayerOverlay } from '@/hooks/player/use-player-overlay';
 import { usePlayerSnapshot } from '@/hooks/player/use-player-snapshot';
@@ -40,7 +40,7 @@ export function WorkoutPlayer({ controller }: { controller: PlayerController }):
         title={initialCheckpoint.title}
         state={state}
         onQuit={() => openOverlay({ kind: 'quit' })}
-        onSwap={set.section === 'main' ? () => openOverlay({ kind: 'swap' }) : undefined}
+        onSwap={() => openOverlay({ kind: 'swap' })}
         onPause={needsPauseButton ? () => dispatch({ type: 'pause' }) : undefined}
       />
       <PlayerStage controller={controller}>

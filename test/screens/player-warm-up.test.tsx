@@ -10,6 +10,8 @@ import {
   waitForSessionComplete,
 } from '../drivers/player';
 import { getStoredData, press, renderApp } from '../render-app';
+import { getExercise } from '@/lib/catalog/exercises';
+import { setSwitch } from '../platform-steps';
 
 async function openWarmUp(): Promise<TestServices> {
   const services = await renderApp({ settings: buildSettings({ warmUpEnabled: true }) });
@@ -67,4 +69,15 @@ it('completes the day when the user quits during the cool-down', async () => {
   const { sessions, plans } = await getStoredData(services);
   expect(sessions[0].status).toBe('complete');
   expect(plans[0].currentDay).toBe(2);
+});
+
+it('remembers "Never show this" for a warm-up exercise', async () => {
+  const services = await openWarmUp();
+
+  await press('Swap exercise');
+  await setSwitch('Never show this', true);
+  await press('Swap');
+
+  const { hiddenExerciseIds } = (await getStoredData(services)).settings;
+  expect(hiddenExerciseIds.map((id) => getExercise(id).category)).toEqual(['warmUp']);
 });

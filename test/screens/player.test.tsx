@@ -52,6 +52,14 @@ describe('flow', () => {
     expect(getCounterLabel()).toBe('10 seconds left');
   });
 
+  it('says that the reps of an alternating exercise count both sides', async () => {
+    await renderDay([{ exerciseId: 'reverse-lunge', reps: 10, rounds: 1 }]);
+
+    await startFirstSet();
+
+    expect(getCounterLabel()).toBe('10 reps in total');
+  });
+
   it('shows the next exercise during rest', async () => {
     await renderApp();
     await startFirstSet();
@@ -153,6 +161,15 @@ describe('pausing', () => {
     await press('Back');
 
     expect(getCounterLabel()).toBe('30 seconds left');
+  });
+
+  it('offers no way to a second workout from the instructions', async () => {
+    await renderDay([PLANK]);
+    await startFirstSet();
+
+    await press('Plank, instructions');
+
+    expect(screen.queryByRole('button', { name: 'Add to routine' })).toBeNull();
   });
 
   it('releases the screen lock on pause', async () => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPlan, buildSettings } from '../builders';
 import { createTestServices } from '../create-test-services';
 import { getSwitchValue, setSwitch } from '../platform-steps';
-import { openTab, press, relaunchApp, renderApp, setAppState } from '../render-app';
+import { launchApp, openTab, press, relaunchApp, renderApp, setAppState } from '../render-app';
 
 const SWITCH_LABEL = 'Workout reminders';
 const REFUSAL_MESSAGE = /isn’t allowed to send notifications/;
@@ -153,5 +153,37 @@ describe('a tap on a reminder', () => {
     await act(async () => notifier.tapReminder());
 
     expect(screen.getByRole('button', { name: 'Quit workout' })).toBeOnTheScreen();
+  });
+
+  test('does not interrupt a workout whose instructions are open', async () => {
+    const { notifier } = await renderApp({ settings });
+    await press('Start day 1');
+    await press('Bodyweight Squat, instructions');
+
+    await act(async () => notifier.tapReminder());
+    await press('Back');
+
+    expect(screen.queryByText('Quit this workout?')).toBeNull();
+  });
+});
+
+describe('after "Delete all data"', () => {
+  test('no reminder is scheduled', async () => {
+    const { notifier } = await renderApp({ settings });
+    await openTab('Settings');
+
+    await press('Delete all data');
+    await press('Delete everything');
+
+    expect(notifier.scheduledReminders).toEqual([]);
+  });
+
+  test('a launch into Onboarding cancels reminders that a kill left scheduled', async () => {
+    const services = createTestServices();
+    await services.notifier.schedule([1], '18:00');
+
+    await launchApp(services);
+
+    expect(services.notifier.scheduledReminders).toEqual([]);
   });
 });
