@@ -16,4 +16,7 @@ export const browserFileTransfer: FileTransfer = {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
     return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
+
+  // A browser keeps no copy of a downloaded or picked file.
+  async deleteCachedFiles() {},
 };

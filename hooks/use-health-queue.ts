@@ -8,7 +8,7 @@ import { useAction, useStore } from './use-store';
 /** Pushes unsynced Sessions after launch, on foreground and whenever a Session is saved. */
 export function useHealthQueue(): void {
   const isHistoryLoaded = useStore((state) => state.isHistoryLoaded);
-  const latestSessionId = useStore((state) => state.sessions.at(-1)?.id);
+  const sessionCount = useStore((state) => state.sessions.length);
   const push = useAction(pushHealthQueue);
   const lastRunRef = useRef(Promise.resolve());
 
@@ -19,7 +19,7 @@ export function useHealthQueue(): void {
 
   useEffect(() => {
     if (isHistoryLoaded) enqueueRun();
-  }, [enqueueRun, isHistoryLoaded, latestSessionId]);
+  }, [enqueueRun, isHistoryLoaded, sessionCount]);
 
   useForegroundListener(enqueueRun);
 }

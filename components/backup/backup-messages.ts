@@ -1,8 +1,5 @@
-import {
-  type BackupCollectionName,
-  type BackupFault,
-  MAX_BACKUP_MEGABYTES,
-} from '@/lib/domain/backup';
+import { type BackupFault, MAX_BACKUP_MEGABYTES } from '@/lib/domain/backup';
+import { formatCollectionNames } from '@/components/storage/collection-labels';
 
 const FAULT_MESSAGES = {
   tooLarge: `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
@@ -15,18 +12,9 @@ const FAULT_MESSAGES = {
     'This backup has exercises or plans that this version doesn’t know. Update the app, then try again.',
 } as const;
 
-const COLLECTION_LABELS: Record<BackupCollectionName, string> = {
-  profile: 'profile',
-  settings: 'settings',
-  plans: 'plans',
-  routines: 'routines',
-  weightEntries: 'weights',
-  sessions: 'workouts',
-};
-
 export function describeBackupFault(fault: BackupFault): string {
   if (fault.kind !== 'invalidData') return FAULT_MESSAGES[fault.kind];
-  const part = fault.collection ? COLLECTION_LABELS[fault.collection] : 'contents';
+  const part = fault.collection ? formatCollectionNames([fault.collection]) : 'contents';
   const position = fault.recordIndex === undefined ? '' : ` (entry ${fault.recordIndex + 1})`;
   return `This backup has missing or invalid data in its ${part}${position}.`;
 }

@@ -8,4 +8,6 @@ export interface FileTransfer {
   shareJsonFile(fileName: string, text: string): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the app's own copies of the files that were shared or picked. */
+  deleteCachedFiles(): Promise<void>;
 }

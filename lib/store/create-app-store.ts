@@ -1,15 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { EMPTY_USER_DATA } from '@/lib/domain/user-data';
+import { type CollectionName, EMPTY_USER_DATA } from '@/lib/domain/user-data';
 import type { Services } from '@/lib/services/services';
 
 import { COLLECTION_CODECS } from './persistence/collection-codecs';
-import { COLLECTION_NAMES } from './persistence/generation';
+import { COLLECTION_NAMES, type StorageIssue } from './persistence/generation';
 import { Repository } from './persistence/repository';
 import type { StoreContext, StoreState } from './store-context';
+import { isOverwritable } from './persistence/stored-value';
 
 export interface AppStore extends StoreContext {
   api: StoreApi<StoreState>;
+}
+
+function findUnreadCollections(issues: readonly StorageIssue[]): CollectionName[] {
+  return issues.filter((issue) => !isOverwritable(issue)).map(({ collection }) => collection);
 }
 
 export function createAppStore(services: Services): AppStore {
@@ -18,6 +23,7 @@ export function createAppStore(services: Services): AppStore {
     loadStatus: 'loading',
     isHistoryLoaded: false,
     storageIssues: [],
+    unreadCollections: [],
     needsOnboarding: true,
     hasWriteError: false,
     today: services.clock.getLocalDate(),
@@ -29,15 +35,17 @@ export function createAppStore(services: Services): AppStore {
       api.setState({
         ...data,
         storageIssues: issues,
+        unreadCollections: findUnreadCollections(issues),
         needsOnboarding: !data.profile || issues.some(({ fault }) => fault !== 'partial'),
       }),
     onArchivesLoad: (archivedSessions, issues) =>
-      api.setState(({ sessions, storageIssues }) => ({
+      api.setState(({ sessions, storageIssues, unreadCollections }) => ({
         sessions:
           archivedSessions.length > 0
             ? COLLECTION_CODECS.sessions.merge(archivedSessions, sessions)
             : sessions,
         storageIssues: issues.length > 0 ? [...storageIssues, ...issues] : storageIssues,
+        unreadCollections: [...unreadCollections, ...findUnreadCollections(issues)],
         isHistoryLoaded: true,
       })),
     onReplace: (data) =>
@@ -45,6 +53,7 @@ export function createAppStore(services: Services): AppStore {
         ...data,
         isHistoryLoaded: true,
         storageIssues: [],
+        unreadCollections: [],
         needsOnboarding: !data.profile,
         hasWriteError: false,
       }),

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/lib/domain/local-date';
-import type { UserData } from '@/lib/domain/user-data';
+import type { CollectionName, UserData } from '@/lib/domain/user-data';
 import type { Services } from '@/lib/services/services';
 
 import type { StorageIssue } from './persistence/generation';
@@ -12,6 +12,8 @@ export interface RuntimeState {
   isHistoryLoaded: boolean;
   /** What could not be loaded at launch. */
   storageIssues: StorageIssue[];
+  /** Collections with stored data that this launch could not read. Outlives `storageIssues`. */
+  unreadCollections: CollectionName[];
   /** True while Onboarding is shown: there is no Profile, or a collection was lost at launch. */
   needsOnboarding: boolean;
   /** True while changes exist only in memory because a write failed. */

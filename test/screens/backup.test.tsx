@@ -7,10 +7,20 @@ import {
   buildPremiumEntitlement,
   buildProfile,
   buildSession,
+  buildSettings,
   NOW,
 } from '@/test/builders';
 import { createTestServices } from '@/test/create-test-services';
-import { getStoredData, launchApp, openTab, press, renderApp } from '@/test/render-app';
+import {
+  getStoredData,
+  launchApp,
+  openTab,
+  press,
+  relaunchApp,
+  renderApp,
+} from '@/test/render-app';
+import type { Settings } from '@/lib/domain/settings';
+import type { TestServices } from '@/test/create-test-services';
 
 const buildSessions = (length: number) => Array.from({ length }, () => buildSession());
 
@@ -105,4 +115,101 @@ it('keeps a purchase that the phone already has', async () => {
   await press('Replace my data');
 
   expect((await getStoredData(services)).entitlement.premium).toBe(true);
+});
+
+describe('an export while the Sessions are unreadable', () => {
+  async function requestExport(): Promise<TestServices> {
+    const services = await renderApp({ sessions: buildSessions(20) });
+    screen.unmount();
+    services.storage.unreadableKeys.add('pairlift/1/sessions');
+    await launchApp(services);
+    await press('Skip');
+    await openTab('Settings');
+    await press(/Export backup/);
+    return services;
+  }
+
+  it('names what the file would lack', async () => {
+    await requestExport();
+
+    expect(screen.getByText(/Some of your workout history didn’t open/)).toBeOnTheScreen();
+  });
+
+  it('shares no file when cancelled', async () => {
+    const { fileTransfer } = await requestExport();
+
+    await press('Cancel');
+
+    expect(fileTransfer.sharedFiles).toEqual([]);
+  });
+
+  it('shares the file after a confirmation', async () => {
+    const { fileTransfer } = await requestExport();
+
+    await press('Export anyway');
+
+    expect(fileTransfer.sharedFiles).toHaveLength(1);
+  });
+});
+
+describe('a restore on a new phone', () => {
+  async function restoreSettings(services: TestServices, overrides: Partial<Settings>) {
+    const data = { profile: buildProfile(), settings: buildSettings(overrides) };
+    await launchApp(services);
+    services.fileTransfer.pickedText = serializeBackup(
+      { ...EMPTY_USER_DATA, ...data },
+      new Date(NOW),
+    );
+    await press('Restore from backup');
+    await press('Replace my data');
+  }
+
+  it('asks for permission and schedules the reminders of the backup', async () => {
+    const services = createTestServices();
+    const { notifier } = services;
+    notifier.mode = 'refuse';
+    notifier.requestPermission = async () => {
+      notifier.mode = 'grant';
+      return 'granted';
+    };
+
+    await restoreSettings(services, { remindersEnabled: true, reminderDays: [1] });
+
+    expect(notifier.scheduledReminders).toEqual([{ day: 1, time: '18:00' }]);
+  });
+
+  it('turns health sync off when access is refused', async () => {
+    const services = createTestServices();
+    services.healthSync.mode = 'refuse';
+
+    await restoreSettings(services, { healthSync: true, healthSyncEnabledAt: NOW });
+
+    expect((await getStoredData(services)).settings).toMatchObject({
+      healthSync: false,
+      healthSyncIssue: 'refused',
+    });
+  });
+});
+
+it('says that a restore discards the unfinished workout', async () => {
+  const services = await renderApp();
+  await press('Start day 1');
+  await relaunchApp(services);
+  services.fileTransfer.pickedText = FIVE_SESSION_FILE;
+  await openTab('Settings');
+
+  await press(/Restore from backup/);
+
+  expect(screen.getByText(/Your unfinished workout is discarded/)).toBeOnTheScreen();
+});
+
+it('removes the cached copy of an exported file on "Delete all data"', async () => {
+  const { fileTransfer } = await renderApp();
+  await openTab('Settings');
+  await press(/Export backup/);
+
+  await press('Delete all data');
+  await press('Delete everything');
+
+  expect(fileTransfer.sharedFiles).toEqual([]);
 });

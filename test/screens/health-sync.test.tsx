@@ -66,6 +66,15 @@ describe('the queue', () => {
     expect(await getSyncedFlags(services)).toEqual([true]);
   });
 
+  test('sends a Session that ends before the latest one after the clock was set back', async () => {
+    const sessions = [buildSession({ localDate: '2027-01-12', syncedToHealth: true })];
+    const services = await renderApp({ settings, sessions, plans: [buildOneSetPlan()] });
+
+    await completeOneSetWorkout();
+
+    expect(await getSyncedFlags(services)).toEqual([true, true]);
+  });
+
   test('leaves one record when a write succeeds, its reply times out and the app relaunches', async () => {
     const services = await renderWithQueue('timeout');
     await advanceTime(5000);

@@ -11,6 +11,8 @@ import {
 
 import type { StoreContext } from '../store-context';
 import { refreshToday } from './lifecycle';
+import type { Settings } from '@/lib/domain/settings';
+import { requestHealthAccess } from './health-sync';
 
 const CATALOG_INDEX: CatalogIndex = {
   hasExercise: (exerciseId) => findExercise(exerciseId) !== undefined,
@@ -32,9 +34,22 @@ export async function pickBackup(context: StoreContext): Promise<BackupParseResu
   return parseBackup(await file.readText(), CATALOG_INDEX);
 }
 
+/** Permissions belong to a phone, so those that `settings` rely on are requested on this one. */
+async function requestPermissions(context: StoreContext, settings: Settings): Promise<Settings> {
+  // `syncReminders` reads the answer, and turns reminders off with an explanation after a refusal.
+  if (settings.remindersEnabled) {
+    await context.services.notifier.requestPermission().catch(() => undefined);
+  }
+  const access = settings.healthSync ? await requestHealthAccess(context) : 'granted';
+  return access === 'granted'
+    ? settings
+    : { ...settings, healthSync: false, healthSyncIssue: access };
+}
+
 /** After a rejection or an interruption the previous data is intact. */
 export async function restoreBackup(context: StoreContext, data: BackupData): Promise<void> {
+  const settings = await requestPermissions(context, data.settings);
   const { entitlement } = context.getState();
-  await context.repository.replaceAll({ ...data, entitlement, checkpoint: null });
+  await context.repository.replaceAll({ ...data, settings, entitlement, checkpoint: null });
   refreshToday(context);
 }

@@ -1,22 +1,26 @@
 import { getHealthQueue } from '@/lib/domain/health-queue';
 import { applyTimeout } from '@/lib/domain/timeout';
-import { HealthSyncError } from '@/lib/services/health-sync';
+import { type HealthAccess, HealthSyncError } from '@/lib/services/health-sync';
 
 import type { StoreContext } from '../store-context';
 import { updateSettings } from './settings';
+import { updateSession } from './sessions';
 
 const PUSH_TIMEOUT_MS = 5000;
 
+export function requestHealthAccess(context: StoreContext): Promise<HealthAccess | 'unreachable'> {
+  return context.services.healthSync.requestAccess().catch(() => 'unreachable' as const);
+}
+
 export async function enableHealthSync(context: StoreContext): Promise<void> {
-  const { healthSync, clock } = context.services;
-  const access = await healthSync.requestAccess().catch(() => 'unreachable' as const);
+  const access = await requestHealthAccess(context);
   if (access !== 'granted') {
     updateSettings(context, { healthSync: false, healthSyncIssue: access });
     return;
   }
   updateSettings(context, {
     healthSync: true,
-    healthSyncEnabledAt: clock.getNow().toISOString(),
+    healthSyncEnabledAt: context.services.clock.getNow().toISOString(),
     healthSyncIssue: undefined,
   });
 }
@@ -28,7 +32,7 @@ export async function pushHealthQueue(context: StoreContext): Promise<void> {
     if (!context.getState().settings.healthSync) return;
     try {
       await applyTimeout(context.services.healthSync.pushSession(session), PUSH_TIMEOUT_MS);
-      markSessionSynced(context, session.id);
+      updateSession(context, session.id, (stored) => ({ ...stored, syncedToHealth: true }));
     } catch (error) {
       const code = error instanceof HealthSyncError ? error.code : 'unreachable';
       if (code === 'invalidSession') continue;
@@ -38,14 +42,4 @@ export async function pushHealthQueue(context: StoreContext): Promise<void> {
       return;
     }
   }
-}
-
-function markSessionSynced(context: StoreContext, sessionId: string): void {
-  const { sessions } = context.getState();
-  if (!sessions.some(({ id }) => id === sessionId)) return;
-  context.update({
-    sessions: sessions.map((session) =>
-      session.id === sessionId ? { ...session, syncedToHealth: true } : session,
-    ),
-  });
 }

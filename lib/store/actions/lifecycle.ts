@@ -41,6 +41,6 @@ export function dismissStorageIssues(context: StoreContext): void {
 /** Rejects when storage refuses the deletion, in which case nothing has been deleted. */
 export async function deleteAllData(context: StoreContext): Promise<void> {
   await context.repository.deleteAll();
-  // Reminders are reconciled with the settings at each launch, which covers a failure here.
-  await context.services.notifier.cancelAll().catch(() => undefined);
+  // The data is gone by now, so a failure here must not report the deletion as refused.
+  await context.services.fileTransfer.deleteCachedFiles().catch(() => undefined);
 }

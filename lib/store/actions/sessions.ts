@@ -4,12 +4,14 @@ import type { StoreContext } from '../store-context';
 
 export type SetCorrection = Pick<LoggedSet, 'reps' | 'loadKg'>;
 
-function updateSession(
+/** Does nothing when the Session has been deleted. */
+export function updateSession(
   context: StoreContext,
   sessionId: string,
   transform: (session: Session) => Session,
 ): void {
   const { sessions } = context.getState();
+  if (!sessions.some(({ id }) => id === sessionId)) return;
   context.update({
     sessions: sessions.map((session) => (session.id === sessionId ? transform(session) : session)),
   });
