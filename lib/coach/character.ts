@@ -54,7 +54,7 @@ export const BONE_NAMES: readonly BoneName[] = [
   ...LIMB_BONE_NAMES.map((name) => `${name}.R` as const),
 ];
 
-/** The first twelve fill the `masks` attribute; `calves` is the fourth component of `normal`. */
+/** `VERTEX_OFFSETS` locates them: twelve in `masks`, one in `normal` and two in `extraMasks`. */
 export const MUSCLE_MASK_NAMES = [
   'shoulders',
   'biceps',
@@ -69,6 +69,8 @@ export const MUSCLE_MASK_NAMES = [
   'quads',
   'hamstrings',
   'calves',
+  'traps',
+  'outerHips',
 ] as const;
 export type MuscleMaskName = (typeof MUSCLE_MASK_NAMES)[number];
 
@@ -77,8 +79,10 @@ export const METERS_PER_POSITION_UNIT = 0.0001;
 
 /** Byte offsets within one little-endian vertex. */
 export const VERTEX_OFFSETS = {
-  /** Int16 x 3 in units of METERS_PER_POSITION_UNIT, then 2 bytes of padding. */
+  /** Int16 x 3 in units of METERS_PER_POSITION_UNIT. */
   position: 0,
+  /** Normalized Uint8 x 2: the traps and outer hips masks. */
+  extraMasks: 6,
   /** Normalized Int8 x 4: the unit normal, then the calves mask. */
   normal: 8,
   /** Normalized Uint8 x 4: sRGB with ambient occlusion applied, then gloss. */

@@ -3,6 +3,9 @@ import type { CharacterId, MuscleMaskName } from './character';
 export const SIDE_MODES = ['symmetric', 'alternate', 'single'] as const;
 export type SideMode = (typeof SIDE_MODES)[number];
 
+export const BODY_SIDES = ['left', 'right'] as const;
+type BodySide = (typeof BODY_SIDES)[number];
+
 export const DUMBBELL_MODES = [
   'none',
   'pair',
@@ -58,6 +61,8 @@ export interface CompiledMotion {
   supportObject: SupportObject | null;
   /** Tint levels in 0..1; an absent muscle has level 0. */
   muscles: Partial<Record<MuscleMaskName, number>>;
+  /** Limits a muscle's tint to one side of the unmirrored body. */
+  muscleSides?: Partial<Record<MuscleMaskName, BodySide>>;
   /** Azimuth 0 faces the character's front (+z), 90 its left (+x). A mirrored pose negates it. */
   camera: { azimuthDegrees: number; elevationDegrees: number };
   /** Six `cycleCount` values for the review strip. */

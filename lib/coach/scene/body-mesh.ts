@@ -14,10 +14,8 @@ import {
   VERTEX_STRIDE_BYTES,
   type CharacterMesh,
 } from '../character';
+import { MUSCLE_LEVEL_COUNT } from './muscle-levels';
 import { SURFACE_FRAGMENT_SHADER, SURFACE_VERTEX_OUTPUTS } from './surface-shader';
-
-/** `MUSCLE_MASK_NAMES` padded to whole vec4 values. */
-export const MUSCLE_LEVEL_COUNT = 16;
 
 // Bones are uniforms because three's SkinnedMesh uploads a float texture on every frame.
 const BODY_VERTEX_SHADER = /* glsl */ `
@@ -34,13 +32,21 @@ const BODY_VERTEX_SHADER = /* glsl */ `
   in vec4 masks0;
   in vec4 masks1;
   in vec4 masks2;
+  in vec2 extraMasks;
   ${SURFACE_VERTEX_OUTPUTS}
 
   // Linear blending collapses bent joints and dual quaternions inflate them; the mix does neither.
   const float DUAL_QUATERNION_WEIGHT = 0.55;
+  // Meters on each side of the midline over which a one-sided tint fades.
+  const float MIDLINE_BLEND = 0.02;
 
   vec3 rotateVector(vec4 rotation, vec3 vector) {
     return vector + 2.0 * cross(rotation.xyz, cross(rotation.xyz, vector) + rotation.w * vector);
+  }
+
+  float sumMasks(vec4 levels0, vec4 levels1, vec4 levels2, vec4 levels3) {
+    return dot(masks0, levels0) + dot(masks1, levels1) + dot(masks2, levels2)
+      + dot(vec3(normalAndCalvesMask.w, extraMasks), levels3.xyz);
   }
 
   void main() {
@@ -75,8 +81,9 @@ const BODY_VERTEX_SHADER = /* glsl */ `
     vViewPosition = viewPosition.xyz;
     vViewNormal = mat3(modelViewMatrix) * rotateVector(real, normalAndCalvesMask.xyz);
     vColorAndGloss = colorAndGloss;
-    vTint = dot(masks0, muscleLevels[0]) + dot(masks1, muscleLevels[1])
-      + dot(masks2, muscleLevels[2]) + normalAndCalvesMask.w * muscleLevels[3].x;
+    float leftTint = sumMasks(muscleLevels[0], muscleLevels[1], muscleLevels[2], muscleLevels[3]);
+    float rightTint = sumMasks(muscleLevels[4], muscleLevels[5], muscleLevels[6], muscleLevels[7]);
+    vTint = mix(rightTint, leftTint, smoothstep(-MIDLINE_BLEND, MIDLINE_BLEND, bindPosition.x));
     vHeight = posed.y;
     gl_Position = projectionMatrix * viewPosition;
   }
@@ -115,6 +122,7 @@ export function createBodyGeometry({ vertexBytes, indices }: CharacterMesh): Buf
     masks0: new InterleavedBufferAttribute(bytes, 4, VERTEX_OFFSETS.masks, true),
     masks1: new InterleavedBufferAttribute(bytes, 4, VERTEX_OFFSETS.masks + 4, true),
     masks2: new InterleavedBufferAttribute(bytes, 4, VERTEX_OFFSETS.masks + 8, true),
+    extraMasks: new InterleavedBufferAttribute(bytes, 2, VERTEX_OFFSETS.extraMasks, true),
   };
 
   const geometry = new BufferGeometry().setIndex(new BufferAttribute(indices, 1));

@@ -1,9 +1,10 @@
 import { Group, MathUtils, Mesh, type BufferGeometry } from 'three';
 
-import { MUSCLE_MASK_NAMES, type CharacterMesh } from '../character';
+import type { CharacterMesh } from '../character';
 import type { CompiledMotion } from '../compiled-motion';
 import { createPose, MAX_DUMBBELL_COUNT, TRANSFORM_STRIDE, type Pose } from '../pose/pose';
-import { createBodyGeometry, createBodyMaterial, MUSCLE_LEVEL_COUNT } from './body-mesh';
+import { createBodyGeometry, createBodyMaterial } from './body-mesh';
+import { calculateMuscleLevels, MUSCLE_LEVEL_COUNT } from './muscle-levels';
 import { createChairGeometry, createDumbbellGeometry, createPropMaterial } from './prop-meshes';
 import type { StageLayout } from './stage-layout';
 import { createContactShadows, createGlow, createMat, createWall } from './stage-meshes';
@@ -57,8 +58,9 @@ export function createStage({ hasGlow, hasFloor }: StageLayers): Stage {
       bodyGeometries.set(mesh, body.geometry);
     },
 
-    setMotion({ muscles, supportObject }, layout) {
-      muscleLevels.set(MUSCLE_MASK_NAMES.map((name) => muscles[name] ?? 0));
+    setMotion(motion, layout) {
+      const { supportObject } = motion;
+      muscleLevels.set(calculateMuscleLevels(motion));
       matSize.set([layout.mat.halfWidth, layout.mat.halfLength, layout.mat.cornerRadius]);
       mat.position.set(layout.mat.centerX, 0, layout.mat.centerZ);
 

@@ -1,4 +1,9 @@
-import type { CharacterFile, CharacterId } from '@/lib/coach/character';
+import {
+  MUSCLE_MASK_NAMES,
+  type CharacterFile,
+  type CharacterId,
+  type MuscleMaskName,
+} from '@/lib/coach/character';
 
 import { applyAmbientOcclusion } from './ambient-occlusion';
 import { bridgeSeat, enhanceMuscleRelief, smoothChest, smoothStrapArea } from './body-shape';
@@ -22,6 +27,11 @@ import { createSurface, separateMaterials } from './surface';
 
 /** Hair and eyes add about 2,500 triangles and are not decimated. */
 const TRIANGLE_BUDGETS = { head: 5200, hands: 2500, torsoAndLimbs: 12200, shoes: 2200 };
+
+/** These masks add to the decimation error, so a change to one alters the triangles. */
+const DECIMATION_MASK_NAMES: MuscleMaskName[] = MUSCLE_MASK_NAMES.filter(
+  (name) => name !== 'traps' && name !== 'outerHips',
+);
 
 const getHeadWeight = createWeightField(/^head/);
 const getHandWeight = createWeightField(/^(wrist|finger)/);
@@ -94,10 +104,13 @@ export async function bakeCharacter(
 
   const surface = createSurface(removeHiddenFaces(body, landmarks, style), SKIN_MATERIAL);
   addOutfit(surface, landmarks, style);
-  paintMuscleMasks(surface, landmarks, createWaistField(landmarks, style));
+  const getWaistHeight = createWaistField(landmarks, style);
+  paintMuscleMasks(surface, DECIMATION_MASK_NAMES, landmarks, getWaistHeight);
+  const decimated = await decimateBody(separateMaterials(surface));
+  paintMuscleMasks(decimated, MUSCLE_MASK_NAMES, landmarks, getWaistHeight);
 
   const character = mergeMeshes([
-    await decimateBody(separateMaterials(surface)),
+    decimated,
     await createShoes(figure.shoes, landmarks, TRIANGLE_BUDGETS.shoes),
     createHair(head, landmarks.eye, style),
     createEyes(head, landmarks.eye, style),

@@ -27,12 +27,13 @@ describe('encodeCharacter and decodeCharacter', () => {
     vertex.gloss = 1;
     vertex.masks[MUSCLE_MASK_NAMES.indexOf('biceps')] = 1;
     vertex.masks[MUSCLE_MASK_NAMES.indexOf('calves')] = 1;
+    vertex.masks[MUSCLE_MASK_NAMES.indexOf('outerHips')] = 1;
 
     const { vertexBytes } = decodeCharacter(encodeCharacter({ vertices: [vertex], faces: [] }, []));
 
     expect(Buffer.from(vertexBytes).toString('hex').match(/.{8}/g)).toEqual([
       '01000001',
-      'ffff0000',
+      'ffff00ff',
       '007f007f',
       'ff0033ff',
       '08000102',

@@ -56,6 +56,7 @@ function encodeVertex({ position, normal, color, gloss, weights, masks }: Vertex
     VERTEX_OFFSETS.boneWeights,
   );
   bytes.set(masks.subarray(0, CALVES_MASK_INDEX).map(toUnsignedByte), VERTEX_OFFSETS.masks);
+  bytes.set(masks.subarray(CALVES_MASK_INDEX + 1).map(toUnsignedByte), VERTEX_OFFSETS.extraMasks);
   return bytes;
 }
 

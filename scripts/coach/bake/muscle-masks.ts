@@ -15,6 +15,7 @@ const TRUNK_MASK_NAMES: MuscleMaskName[] = ['abs', 'obliques', 'back', 'lowerBac
 type Facing = 'front' | 'back' | 'all';
 
 const getArmWeight = createWeightField(/^(upperarm|lowerarm|wrist|finger)/);
+const getHeadWeight = createWeightField(/^head/);
 const getLegWeight = createWeightField(/^(upperleg|lowerleg)/);
 
 function getFacingLevel(facing: Facing, forwardComponent: number): number {
@@ -62,6 +63,32 @@ function createTorsoMask(
   };
 }
 
+/** The slope from the neck to the shoulder, which is visible from the front too. */
+function createTrapsMask({ neck, shoulder }: Landmarks): Field {
+  const ridge = new Line3(
+    new Vector3(shoulder.x * 0.3, neck.y - 0.005, neck.z - 0.025),
+    new Vector3(shoulder.x * 0.72, shoulder.y + 0.06, shoulder.z - 0.02),
+  );
+  return (vertex) => {
+    const position = getLeftPosition(vertex);
+    const distance = position.distanceTo(ridge.closestPointToPoint(position, true, new Vector3()));
+    return smoothstep(0.08, 0.04, distance) * smoothstep(0.3, 0.05, getHeadWeight(vertex));
+  };
+}
+
+/** A soft ellipse on the side of the pelvis, projected along x. */
+function createOuterHipsMask({ hip }: Landmarks): Field {
+  return (vertex) => {
+    const { x, y, z } = getLeftPosition(vertex);
+    const distance = Math.hypot((y - hip.y) / 0.1, (z - hip.z + 0.01) / 0.105);
+    return (
+      smoothstep(1.2, 0.55, distance) *
+      smoothstep(hip.x - 0.02, hip.x + 0.02, x) *
+      smoothstep(0.6, 0.2, getArmWeight(vertex))
+    );
+  };
+}
+
 function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
   const { shoulder, elbow, wrist, hip, knee, ankle } = landmarks;
   const upperArm = new Line3(shoulder, elbow);
@@ -83,18 +110,24 @@ function createMaskFields(landmarks: Landmarks): Record<MuscleMaskName, Field> {
     quads: createLimbMask(thigh, getLegWeight, [0.2, 0.88], 'front'),
     hamstrings: createLimbMask(thigh, getLegWeight, [0.3, 0.88], 'back'),
     calves: createLimbMask(new Line3(knee, ankle), getLegWeight, [0.12, 0.6], 'back'),
+    traps: createTrapsMask(landmarks),
+    outerHips: createOuterHipsMask(landmarks),
   };
 }
 
-export function paintMuscleMasks(body: Mesh, landmarks: Landmarks, getWaistHeight: Field): void {
+export function paintMuscleMasks(
+  body: Mesh,
+  maskNames: readonly MuscleMaskName[],
+  landmarks: Landmarks,
+  getWaistHeight: Field,
+): void {
   const fields = createMaskFields(landmarks);
   for (const vertex of body.vertices) {
     // The lower tips of the trunk masks would show as spots on the bottoms.
     const trunkLevel = smoothstep(0, 0.015, getWaistHeight(vertex));
-    vertex.masks.set(
-      MUSCLE_MASK_NAMES.map(
-        (name) => fields[name](vertex) * (TRUNK_MASK_NAMES.includes(name) ? trunkLevel : 1),
-      ),
-    );
+    for (const name of maskNames) {
+      vertex.masks[MUSCLE_MASK_NAMES.indexOf(name)] =
+        fields[name](vertex) * (TRUNK_MASK_NAMES.includes(name) ? trunkLevel : 1);
+    }
   }
 }

@@ -8,7 +8,7 @@ import { readCharacterFile } from '../motion/character-model';
 import type { Shot } from './render-protocol';
 
 /** Increment after a change to lib/coach/ that alters pixels; it marks every media file stale. */
-const SCENE_REVISION = 1;
+const SCENE_REVISION = 2;
 
 const MANIFEST_FILE_NAME = 'manifest.json';
 

@@ -51,6 +51,7 @@ export function compileMotion(motion: Motion, characterId: CharacterId): Compila
     dumbbellMode: motion.dumbbellMode,
     supportObject: stage.supportObject,
     muscles: motion.muscles,
+    muscleSides: motion.muscleSides,
     camera: { azimuthDegrees: motion.camera[0], elevationDegrees: motion.camera[1] },
     ...chooseReviewTimes(motion, sequence, frames),
     ...measureFraming(stage, motion, timeline, sequence),

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { MUSCLE_MASK_NAMES } from '@/lib/coach/character';
-import { DUMBBELL_MODES, SIDE_MODES } from '@/lib/coach/compiled-motion';
+import { BODY_SIDES, DUMBBELL_MODES, SIDE_MODES } from '@/lib/coach/compiled-motion';
 import { HAND_SHAPES, TARGET_FRAMES } from '@/lib/coach/pose/channels';
 
 export const TORSO_REGIONS = ['body', 'torso', 'hips', 'upperTorso', 'head'] as const;
@@ -153,6 +153,7 @@ export const motionSchema = z
     dumbbellMode: z.enum(DUMBBELL_MODES).default('none'),
     supportObject: supportSchema.optional(),
     muscles: z.partialRecord(z.enum(MUSCLE_MASK_NAMES), z.number().min(0).max(1)),
+    muscleSides: z.partialRecord(z.enum(MUSCLE_MASK_NAMES), z.enum(BODY_SIDES)).optional(),
     camera: z.tuple([z.number(), z.number()]),
     previewTimes: z.array(z.number().min(0).max(2)).length(6).optional(),
     keyPoseTimes: z.array(z.number().min(0).max(2)).min(2).max(4).optional(),
@@ -163,6 +164,10 @@ export const motionSchema = z
     ({ sideMode, dumbbellMode }) =>
       sideMode !== 'alternate' || (dumbbellMode !== 'left' && dumbbellMode !== 'right'),
     'a one-hand dumbbell would jump between hands with sideMode "alternate"; use "single"',
+  )
+  .refine(
+    ({ sideMode, muscleSides }) => sideMode === 'single' || muscleSides === undefined,
+    'muscleSides requires sideMode "single"',
   );
 
 export const presetsSchema = z.strictObject({
