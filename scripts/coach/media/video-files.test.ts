@@ -1,4 +1,4 @@
-import { chooseSecondAngle } from './video-files';
+import { chooseReclinedAngle, chooseSecondAngle } from './video-files';
 
 const STANDING = {
   camera: { azimuthDegrees: 90, elevationDegrees: 10 },
@@ -22,6 +22,22 @@ test('stays on the open side of a wall that the body faces', () => {
   const supportObject = { type: 'wall', x: 0, z: 0.6, yawDegrees: 180, scale: 1 } as const;
 
   expect(chooseSecondAngle({ ...STANDING, supportObject }).azimuthDegrees).toBe(148);
+});
+
+test.each([
+  [50, 90],
+  [80, 128],
+  [140, 90],
+])('follows azimuth %d of a reclined body with azimuth %d', (azimuthDegrees, expectedAzimuth) => {
+  const angle = chooseReclinedAngle({ azimuthDegrees, elevationDegrees: 10 });
+
+  expect(angle.azimuthDegrees).toBe(expectedAzimuth);
+});
+
+test('stays near the side of a body that faces a chair', () => {
+  const supportObject = { type: 'chair', x: 0, z: 0.6, yawDegrees: 180, scale: 1 } as const;
+
+  expect(chooseSecondAngle({ ...STANDING, supportObject }).azimuthDegrees).toBe(112);
 });
 
 test('looks down on floor work', () => {

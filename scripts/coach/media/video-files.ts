@@ -5,6 +5,7 @@ import { calculateStageLayout } from '@/lib/coach/scene/stage-layout';
 
 import { readCompiledFile } from '../motion/motion-files';
 import type { MediaFile } from './media-files';
+import { calculatePoseOutline } from './pose-outline';
 
 export const VIDEO_DIRECTORY = 'media/videos';
 
@@ -15,7 +16,13 @@ const LONG_SIDE = 608;
 const MAX_PIXEL_COUNT = 230_000;
 const SIDE_AZIMUTH = 90;
 const THREE_QUARTER_AZIMUTH = 32;
+const FACED_CHAIR_OFFSET = 68;
+const HEAD_END_AZIMUTH = 128;
+const NEAR_SIDE_TOLERANCE = 24;
+const RECLINED_ELEVATION = 22;
 const FLOOR_WORK_ELEVATION = 30;
+/** Meters by which the head is behind the pelvis, along -z, in a reclined or face-up pose. */
+const MIN_RECLINE_DISTANCE = 0.3;
 
 const ENCODER_ARGUMENTS = [
   ...['-c:v', 'libx264', '-preset', 'slow', '-crf', '26', '-threads', '1'],
@@ -27,9 +34,10 @@ const ENCODER_ARGUMENTS = [
 /** The male coach from the motion's own camera, then the female coach from a second angle. */
 export function createVideoFile(animationKey: string): MediaFile {
   const { male, female } = readCompiledFile(animationKey);
+  const secondAngle = isReclined(female) ? chooseReclinedAngle(female.camera) : chooseSecondAngle(female);
   const takes = [
     { character: 'male', motion: male },
-    { character: 'female', motion: { ...female, camera: chooseSecondAngle(female) } },
+    { character: 'female', motion: { ...female, camera: secondAngle } },
   ] as const;
   const size = chooseFrameSize(takes.map(({ motion }) => motion));
   const repetitionCount = Math.max(1, Math.round(TARGET_SHOT_SECONDS / male.durationSeconds));
@@ -63,11 +71,30 @@ export function chooseSecondAngle(
   const frontAzimuth = motion.supportObject?.yawDegrees ?? 0;
   const offset = ((azimuthDegrees - frontAzimuth + 540) % 360) - 180;
   const isFrontal = Math.abs(offset) < (SIDE_AZIMUTH + THREE_QUARTER_AZIMUTH) / 2;
-  const secondOffset = isFrontal ? SIDE_AZIMUTH : THREE_QUARTER_AZIMUTH;
+  // A body bent over a chair has its back to the open side, so that view stays nearer to the side.
+  const isFacingChair = motion.supportObject?.type === 'chair' && frontAzimuth === 180;
+  const threeQuarterOffset = isFacingChair ? FACED_CHAIR_OFFSET : THREE_QUARTER_AZIMUTH;
+  const secondOffset = isFrontal ? SIDE_AZIMUTH : threeQuarterOffset;
   const { isFloorWork } = calculateStageLayout(motion);
   return {
     azimuthDegrees: frontAzimuth + (offset < 0 ? -secondOffset : secondOffset),
     elevationDegrees: isFloorWork ? FLOOR_WORK_ELEVATION : elevationDegrees,
+  };
+}
+
+function isReclined(motion: CompiledMotion): boolean {
+  return motion.keyPoseTimes.some((cycleCount) => {
+    const { pelvis, head } = calculatePoseOutline('female', motion, cycleCount);
+    return pelvis[2] - head[2] > MIN_RECLINE_DISTANCE;
+  });
+}
+
+/** The side, or the three-quarter view from the head: from the feet, the legs hide the torso. */
+export function chooseReclinedAngle({ azimuthDegrees }: CameraAngle): CameraAngle {
+  const isNearSide = Math.abs(Math.abs(azimuthDegrees) - SIDE_AZIMUTH) < NEAR_SIDE_TOLERANCE;
+  return {
+    azimuthDegrees: Math.sign(azimuthDegrees) * (isNearSide ? HEAD_END_AZIMUTH : SIDE_AZIMUTH),
+    elevationDegrees: RECLINED_ELEVATION,
   };
 }
 
