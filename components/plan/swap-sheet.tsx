@@ -38,21 +38,12 @@ interface SwapSheetProps {
 }
 
 export function SwapSheet({ exerciseId, ...props }: SwapSheetProps): ReactElement | null {
-  if (exerciseId === null) return null;
-  const exercise = getExercise(exerciseId);
-  return (
-    <Sheet
-      isOpen
-      title="Swap exercise"
-      subtitle={`Instead of ${exercise.name}`}
-      onClose={props.onClose}
-    >
-      <SwapForm exercise={exercise} {...props} />
-    </Sheet>
+  return exerciseId === null ? null : (
+    <OpenSwapSheet exercise={getExercise(exerciseId)} {...props} />
   );
 }
 
-function SwapForm({
+function OpenSwapSheet({
   exercise,
   workoutExerciseIds,
   planDayIndex,
@@ -70,14 +61,17 @@ function SwapForm({
   const [replacement, setReplacement] = useState(alternatives.at(0));
   const [scope, setScope] = useState<SwapScope>('day');
   const [isHidden, setIsHidden] = useState(false);
+  const sheetProps = { title: 'Swap exercise', subtitle: `Instead of ${exercise.name}`, onClose };
 
   if (!replacement) {
     return (
-      <EmptyState
-        icon="swap-horizontal"
-        title="No close match"
-        message="Nothing else trains this the same way within your limits. You can skip it during the workout."
-      />
+      <Sheet isOpen {...sheetProps}>
+        <EmptyState
+          icon="swap-horizontal"
+          title="No close match"
+          message="Nothing else trains this the same way within your limits. You can skip it during the workout."
+        />
+      </Sheet>
     );
   }
 
@@ -94,7 +88,11 @@ function SwapForm({
   };
 
   return (
-    <>
+    <Sheet
+      isOpen
+      {...sheetProps}
+      footer={<Button label="Swap" icon="swap-horizontal" haptic="impact" onPress={confirmSwap} />}
+    >
       <View className="gap-2">
         {alternatives.map((alternative) => (
           <ListRow
@@ -105,7 +103,7 @@ function SwapForm({
               <ExerciseThumbnail
                 animationKey={alternative.animationKey}
                 character={character}
-                size={56}
+                size={48}
               />
             }
             trailing={<SelectionMark isSelected={alternative === replacement} />}
@@ -130,7 +128,6 @@ function SwapForm({
           onChange={setIsHidden}
         />
       </SettingsGroup>
-      <Button label="Swap" icon="swap-horizontal" haptic="impact" onPress={confirmSwap} />
-    </>
+    </Sheet>
   );
 }

@@ -1,10 +1,12 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +25,8 @@ interface SheetProps {
   title?: string;
   subtitle?: string;
   children: ReactNode;
+  /** Pinned below the content, so that it stays in view when the content scrolls. */
+  footer?: ReactNode;
   contentClassName?: string;
 }
 
@@ -36,6 +40,7 @@ function PresentedSheet({
   title,
   subtitle,
   children,
+  footer,
   contentClassName,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -54,6 +59,20 @@ function PresentedSheet({
     return () => subscription.remove();
   }, [onClose]);
 
+  const renderFooter = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...props}>
+        <View
+          className="border-t border-divider bg-card px-4 pt-3"
+          style={{ paddingBottom: insets.bottom + 12 }}
+        >
+          {footer}
+        </View>
+      </BottomSheetFooter>
+    ),
+    [footer, insets.bottom],
+  );
+
   function handleDismiss(): void {
     // An unmounted modal animates out and then reports a dismissal that the owner already knows of.
     if (modalRef.current) onClose();
@@ -67,16 +86,20 @@ function PresentedSheet({
       topInset={insets.top + 8}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
+      footerComponent={footer ? renderFooter : undefined}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+      <BottomSheetScrollView
+        enableFooterMarginAdjustment={Boolean(footer)}
+        showsVerticalScrollIndicator={false}
+      >
         <View
           aria-modal
           onAccessibilityEscape={onClose}
           className={mergeClasses('gap-3 px-4', contentClassName)}
-          style={{ paddingBottom: insets.bottom + 16 }}
+          style={{ paddingBottom: footer ? 12 : insets.bottom + 16 }}
         >
           {title ? (
             <View className="flex-row items-center gap-3">
@@ -98,11 +121,18 @@ function PresentedSheet({
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.8}
+      style={[props.style, styles.backdrop]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.inverse },
   background: { backgroundColor: colors.card, borderRadius: radii.sheet },
   handle: { width: 40, backgroundColor: colors.outline },
 });
