@@ -13,25 +13,30 @@ import { PaywallLinks } from './paywall-links';
 import { PremiumBenefits } from './premium-benefits';
 import { describeOutcome, formatDisclosure, formatPurchaseLabel } from './premium-text';
 import { ProductOptions, ProductOptionsSkeleton } from './product-options';
+import { useIsShortScreen } from './use-is-short-screen';
 
 export function PaywallOffer(): ReactElement {
   const { storeName } = useServices().billing;
   const { productsState, reloadProducts } = useProducts();
   const { activeOperation, outcome, purchase, restore } = useBillingOperations();
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
+  const isShortScreen = useIsShortScreen();
 
   const products = productsState.status === 'ready' ? productsState.products : [];
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products.at(0);
   const isBusy = activeOperation !== null;
   const isUnreachable = productsState.status === 'unreachable';
   const repeatsUnreachableBanner = isUnreachable && outcome === 'unavailable';
+  const hasOutcomeBanner = outcome && !repeatsUnreachableBanner;
 
   return (
     <>
-      <CoachPanel cover="portrait">
-        <Text variant="cardTitle">Unlock it all</Text>
-        <PremiumBenefits />
-      </CoachPanel>
+      {!(hasOutcomeBanner && isShortScreen) && (
+        <CoachPanel cover="portrait">
+          <Text variant="cardTitle">Unlock it all</Text>
+          <PremiumBenefits />
+        </CoachPanel>
+      )}
       {productsState.status === 'loading' && (
         <>
           <ProductOptionsSkeleton />
@@ -55,7 +60,7 @@ export function PaywallOffer(): ReactElement {
           isDisabled={isBusy}
         />
       )}
-      {outcome && !repeatsUnreachableBanner && <Banner {...describeOutcome(outcome, storeName)} />}
+      {hasOutcomeBanner && <Banner {...describeOutcome(outcome, storeName)} />}
       {selectedProduct && (
         <>
           <Button

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+
+import { useIsShortScreen } from './use-is-short-screen';
 
 const BENEFITS: { icon: IconName; label: string; detail: string }[] = [
   { icon: 'lightning-bolt', label: 'Advanced plans', detail: 'Our hardest 30 days' },
@@ -12,11 +14,8 @@ const BENEFITS: { icon: IconName; label: string; detail: string }[] = [
   { icon: 'eye-off-outline', label: 'No ads', detail: 'Nothing in your way' },
 ];
 
-/** On a shorter screen the details would push the prices and the terms out of view. */
-const MIN_DETAILED_HEIGHT = 740;
-
 export function PremiumBenefits(): ReactElement {
-  const isDetailed = useWindowDimensions().height >= MIN_DETAILED_HEIGHT;
+  const isDetailed = !useIsShortScreen();
 
   return (
     <View className={isDetailed ? 'gap-3 py-1' : 'gap-1.5'}>
