@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
@@ -31,8 +32,10 @@ export function DatedLineChart({
   points,
   'aria-label': accessibilityLabel,
 }: DatedLineChartProps): ReactElement {
+  const gradientId = useId();
   const plotWidth = usePlotWidth();
   const lineWidth = plotWidth - 2 * EDGE_PADDING;
+  const positionSpan = points[points.length - 1].position - points[0].position;
   const values = points.map(({ value }) => value);
   const axis = createLineAxis(Math.min(...values), Math.max(...values));
   const data = points.map((point, index) => {
@@ -52,6 +55,8 @@ export function DatedLineChart({
         data={data}
         width={plotWidth}
         initialSpacing={EDGE_PADDING + points[0].position * lineWidth}
+        // The library closes the area as if every point were this far from the next.
+        spacing={(positionSpan * lineWidth) / Math.max(1, points.length - 1)}
         maxValue={axis.step * AXIS_SECTION_COUNT}
         yAxisLabelTexts={formatAxisLabels(axis)}
         color={colors.accent}
@@ -59,10 +64,14 @@ export function DatedLineChart({
         dataPointsColor={colors.accent}
         dataPointsRadius={4}
         areaChart={points.length > 1}
-        startFillColor={colors.accent}
-        endFillColor={colors.accent}
-        startOpacity={0.28}
-        endOpacity={0}
+        // The library gives every chart's gradient the same id, which must be unique.
+        areaGradientId={gradientId}
+        areaGradientComponent={() => (
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.accent} stopOpacity={0.28} />
+            <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
+          </LinearGradient>
+        )}
       />
       <DateLabels points={points} />
     </View>
