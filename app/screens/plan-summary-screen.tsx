@@ -44,7 +44,7 @@ function PlanSummaryContent({ plan, onClose }: { plan: Plan; onClose: () => void
       header={<ScreenHeader title="Your results" subtitle={plan.title} onBack={onClose} />}
       footer={<Button label="Start next plan" haptic="impact" onPress={startNextPlan} />}
     >
-      <LitCover cover="celebrate" color={colors.success} className="h-44" />
+      <LitCover cover="celebrate" color={colors.success} className="h-48" />
       <View className="gap-1 pb-2">
         <Text role="heading" variant="screenTitle" className="text-center">
           Thirty days, done

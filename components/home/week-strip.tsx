@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { addDays, formatLocalDate, getWeekStart, type LocalDate } from '@/lib/domain/local-date';
-import { getRestDates } from '@/lib/domain/plan-progress';
+import { useRestDates } from '@/hooks/use-rest-dates';
+import { WEEK_DAY_COUNT } from '@/lib/domain/reports/weekly-activity';
 
 const MARKS = {
   trained: {
@@ -19,7 +20,7 @@ const MARKS = {
   rest: {
     label: 'rest day',
     className: 'border-warning/35 bg-warning/8',
-    icon: 'sleep',
+    icon: 'moon-waning-crescent',
     color: colors.warning,
   },
 } as const;
@@ -31,20 +32,19 @@ interface WeekDay {
 
 function useWeekDays(today: LocalDate): WeekDay[] {
   const sessions = useStore((state) => state.sessions);
-  const plans = useStore((state) => state.plans);
+  const restDates = useRestDates();
 
   return useMemo(() => {
     const weekStart = getWeekStart(today);
     const trainedDates = sessions
       .filter(({ localDate, status }) => localDate >= weekStart && status === 'complete')
       .map(({ localDate }) => localDate);
-    const restDates = plans.slice(-2).flatMap(getRestDates);
-    return Array.from({ length: 7 }, (_, offset): WeekDay => {
+    return Array.from({ length: WEEK_DAY_COUNT }, (_, offset): WeekDay => {
       const date = addDays(weekStart, offset);
       if (trainedDates.includes(date)) return { date, mark: 'trained' };
       return { date, mark: restDates.includes(date) ? 'rest' : undefined };
     });
-  }, [plans, sessions, today]);
+  }, [restDates, sessions, today]);
 }
 
 export function WeekStrip(): ReactElement {

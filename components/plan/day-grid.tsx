@@ -22,9 +22,17 @@ const TRAINING_STYLES: Record<DayStatus, CellStyle> = {
 };
 
 const REST_STYLES: Record<DayStatus, CellStyle> = {
-  done: { className: 'border-warning/35 bg-warning/8', color: colors.warning, icon: 'sleep' },
-  current: { className: 'border-warning bg-warning', color: colors.inverse, icon: 'sleep' },
-  locked: { className: 'border-divider', color: colors.warning, icon: 'sleep' },
+  done: {
+    className: 'border-warning/35 bg-warning/8',
+    color: colors.warning,
+    icon: 'moon-waning-crescent',
+  },
+  current: {
+    className: 'border-warning bg-warning',
+    color: colors.inverse,
+    icon: 'moon-waning-crescent',
+  },
+  locked: { className: 'border-divider', color: colors.warning, icon: 'moon-waning-crescent' },
 };
 
 interface DayGridProps {

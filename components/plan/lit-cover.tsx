@@ -30,7 +30,8 @@ export function LitCover({
 
   return (
     <View aria-hidden className={mergeClasses('pointer-events-none', className)}>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      {/* The square viewBox keeps the glow round in a picture of any shape. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={gradientId}>
             <Stop offset="0" stopColor={color} stopOpacity={0.38} />
@@ -38,7 +39,7 @@ export function LitCover({
             <Stop offset="1" stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <CoachCover
         character={character ?? coachCharacter}

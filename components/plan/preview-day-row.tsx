@@ -18,7 +18,7 @@ export function PreviewDayRow({
   if (day.rest) {
     return (
       <View className="flex-row items-center justify-center gap-2 py-1.5">
-        <Icon name="sleep" size={16} color={colors.warning} />
+        <Icon name="moon-waning-crescent" size={16} color={colors.warning} />
         <Text variant="meta">Day {day.dayIndex} · Rest</Text>
       </View>
     );
