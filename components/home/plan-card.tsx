@@ -79,7 +79,7 @@ function NoPlanCard(): ReactElement {
   return (
     <PlanCardLayout
       overline="No active plan"
-      title="Ready for 30 days?"
+      title="Ready for day 1?"
       cover="standing"
       details={<Text variant="bodySmall">Get a plan built around your goal and focus.</Text>}
     >

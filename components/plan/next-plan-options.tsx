@@ -26,7 +26,7 @@ export function NextPlanOptions({
         <OptionCard
           icon="trending-up"
           title={`Move up to ${LEVEL_LABELS[nextLevel]}`}
-          description="Harder exercises and one more a day."
+          description="Harder exercises, and one more in every workout."
           isSelected={selectedLevel === nextLevel}
           onPress={() => onSelect(nextLevel)}
         />

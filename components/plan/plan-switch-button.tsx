@@ -19,6 +19,7 @@ export function PlanSwitchButton({ template }: { template: PlanTemplate }): Reac
   const startPlan = useAction(startTemplatePlan);
   const [isConfirming, setIsConfirming] = useState(false);
   const isLocked = isTemplateLocked(template, isPremium);
+  const isRestart = activePlan?.templateId === template.id;
 
   function switchPlan(): void {
     setIsConfirming(false);
@@ -32,15 +33,15 @@ export function PlanSwitchButton({ template }: { template: PlanTemplate }): Reac
   return (
     <>
       <Button
-        label={activePlan?.templateId === template.id ? 'Restart this plan' : 'Start this plan'}
+        label={isRestart ? 'Restart this plan' : 'Start this plan'}
         icon={isLocked ? 'lock' : undefined}
         onPress={isLocked ? () => requirePremium(requestSwitch) : requestSwitch}
       />
       <ConfirmDialog
         isOpen={isConfirming}
-        title={`Start ${template.title}?`}
+        title={`${isRestart ? 'Restart' : 'Start'} ${template.title}?`}
         message={`You’ll leave your current plan at day ${activePlan?.currentDay} and begin at day 1. Your workout history stays.`}
-        confirmLabel="Switch plan"
+        confirmLabel={isRestart ? 'Restart plan' : 'Switch plan'}
         onConfirm={switchPlan}
         onCancel={() => setIsConfirming(false)}
       />

@@ -29,6 +29,7 @@ export function ResumeBanner(): ReactElement | null {
       title={`Unfinished: ${title}`}
       message={`You stopped at ${name}.\n${position.join(' · ')}`}
       action={{ label: 'Resume', onPress: () => navigation.navigate('Player', {}) }}
+      isActionPrimary
       secondaryAction={{
         label: isComplete ? 'Finish workout' : 'Save as incomplete',
         onPress: () => {

@@ -48,9 +48,9 @@ export function StageActions({
   if (loadKg === undefined) {
     return (
       <StageButton
-        title="Set"
-        caption="load"
-        icon="dumbbell"
+        title={`– ${unit}`}
+        caption="Set load"
+        aria-label="Set load"
         color={colors.subdued}
         onPress={onChooseLoad}
       />

@@ -17,6 +17,8 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: LabeledAction;
+  /** Fills the button of `action`, when it outranks the screen's own main action. */
+  isActionPrimary?: boolean;
   secondaryAction?: LabeledAction;
   onDismiss?: () => void;
   className?: string;
@@ -28,6 +30,7 @@ export function Banner({
   title,
   message,
   action,
+  isActionPrimary = false,
   secondaryAction,
   onDismiss,
   className,
@@ -58,7 +61,12 @@ export function Banner({
       </View>
       {action && (
         <View className="flex-row flex-wrap gap-2">
-          <Button size="small" variant="tinted" className="grow" {...action} />
+          <Button
+            size="small"
+            variant={isActionPrimary ? 'primary' : 'tinted'}
+            className="grow"
+            {...action}
+          />
           {secondaryAction && (
             <Button size="small" variant="outlined" className="grow" {...secondaryAction} />
           )}
