@@ -49,6 +49,21 @@ describe('applyLimitations', () => {
     expect(day.items[0].exerciseId).toBe('dumbbell-glute-bridge');
   });
 
+  it('replaces an exercise that trains a focus area with one that does too', () => {
+    const day = {
+      ...SQUAT_DAY,
+      items: [{ exerciseId: 'mountain-climber', seconds: 30, rounds: 2 }],
+    };
+
+    const days = applyLimitations([day], {
+      ...OPTIONS,
+      limitations: [...STRAIN_TAGS],
+      focusAreas: ['legs'],
+    });
+
+    expect(getPlanExercises(days)[0].muscleGroups).toContain('legs');
+  });
+
   it('removes an item that has no alternative', () => {
     const excludedExerciseIds = EXERCISES.map(({ id }) => id);
 

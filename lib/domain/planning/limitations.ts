@@ -1,4 +1,4 @@
-import type { ExerciseLookup } from '../exercise';
+import type { Exercise, ExerciseLookup, MuscleGroup } from '../exercise';
 import type { DayTemplate, PlanItem } from '../plan';
 import { type AlternativeOptions, findAlternatives, replaceItemExercise } from './alternatives';
 import {
@@ -9,9 +9,29 @@ import {
   isPull,
 } from './exercise-traits';
 
+interface LimitationOptions extends AlternativeOptions {
+  /** The focus areas of a generated plan, which its replacements keep training. */
+  focusAreas?: readonly MuscleGroup[];
+}
+
+/** An exercise that lists a focus area gives way to one that does too, where there is one. */
+function findReplacement(
+  exercise: Exercise,
+  workoutExerciseIds: readonly string[],
+  options: LimitationOptions,
+): Exercise | undefined {
+  const { exercises, focusAreas = [] } = options;
+  const listsFocusArea = ({ muscleGroups }: Exercise): boolean =>
+    muscleGroups.some((group) => focusAreas.includes(group));
+  const findClosest = (candidates: readonly Exercise[]): Exercise | undefined =>
+    findAlternatives({ ...options, exercise, exercises: candidates, workoutExerciseIds }).at(0);
+  if (!listsFocusArea(exercise)) return findClosest(exercises);
+  return findClosest(exercises.filter(listsFocusArea)) ?? findClosest(exercises);
+}
+
 function replaceRestrictedItems(
   items: readonly PlanItem[],
-  options: AlternativeOptions,
+  options: LimitationOptions,
   getExercise: ExerciseLookup,
 ): PlanItem[] {
   const workoutExerciseIds = items.map((item) => item.exerciseId);
@@ -26,12 +46,7 @@ function replaceRestrictedItems(
       replacedItems.push(item);
       continue;
     }
-    const alternative = findAlternatives({
-      ...options,
-      exercise,
-      exercises,
-      workoutExerciseIds,
-    }).at(0);
+    const alternative = findReplacement(exercise, workoutExerciseIds, { ...options, exercises });
     if (!alternative) continue;
     workoutExerciseIds.push(alternative.id);
     replacedItems.push(replaceItemExercise(item, exercise, alternative));
@@ -46,7 +61,7 @@ function replaceRestrictedItems(
  */
 export function applyLimitations(
   days: readonly DayTemplate[],
-  options: AlternativeOptions,
+  options: LimitationOptions,
 ): DayTemplate[] {
   const getExercise = createExerciseLookup(options.exercises);
   const arePermitted = (items: readonly PlanItem[]): boolean =>

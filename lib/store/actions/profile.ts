@@ -13,7 +13,7 @@ import { updateSettings } from './settings';
 import { saveWeightEntry } from './weight-entries';
 
 /**
- * The active plan that Onboarding leaves in place after a storage fault. An untouched plan with no
+ * The active plan that Onboarding keeps after a storage fault. An untouched plan with no
  * fault comes from an Onboarding that was interrupted before it wrote the Profile, and is replaced.
  */
 export function findPlanToKeep({ plans, storageIssues }: StoreState): Plan | undefined {
@@ -48,7 +48,8 @@ function applyAddedLimitations(context: StoreContext, { limitations }: ProfileAn
   // Premium replacements would lock a free plan when the subscription lapses.
   const constraints = { ...getExerciseConstraints(context), limitations, hasPremium: false };
   updateActivePlan(context, (plan) => {
-    const limitedDays = applyLimitations(plan.days, constraints);
+    const focusAreas = plan.source === 'generated' ? profile?.focusAreas : undefined;
+    const limitedDays = applyLimitations(plan.days, { ...constraints, focusAreas });
     return mapRemainingDays(plan, (day) => {
       const limitedDay = limitedDays[day.dayIndex - 1];
       // A training day without items could never be completed.
