@@ -1,4 +1,5 @@
-import { buildOneSetPlan, completeOneSetWorkout, setSwitch } from '../platform-steps';
+import { buildOneSetPlan, completeOneSetWorkout } from '../drivers/one-set-workout';
+import { setSwitch } from '../drivers/switches';
 import { getStoredData, openTab, relaunchApp, renderApp } from '../render-app';
 
 test('acceptance 12: a Session saved while the platform is unreachable syncs at the next launch', async () => {

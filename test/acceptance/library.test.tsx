@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { EXERCISES } from '@/lib/catalog/exercises';
 
-import { emitVideoStatus, getRowLabels, layOutCoach, openExerciseDetail } from '../library-steps';
+import { emitVideoStatus, getRowLabels, layOutCoach, openExerciseDetail } from '../drivers/library';
 import { openTab, press, renderApp } from '../render-app';
 
 test('acceptance 6: Bodyweight with the Legs filter lists only bodyweight leg exercises', async () => {

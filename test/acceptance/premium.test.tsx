@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buyPremium } from '../premium-steps';
+import { buyPremium } from '../drivers/paywall';
 import { press, renderApp } from '../render-app';
 
 test('acceptance 11: an advanced plan opens the Paywall, and a purchase unlocks it and removes ads', async () => {

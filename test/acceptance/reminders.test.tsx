@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSettings } from '../builders';
-import { getSwitchValue, setSwitch } from '../platform-steps';
+import { getSwitchValue, setSwitch } from '../drivers/switches';
 import { advanceTime, openTab, press, renderApp } from '../render-app';
 
 test('acceptance 9: a reminder set for one minute ahead is due a minute later', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { searchLibrary } from '../library-steps';
+import { searchLibrary } from './library';
 import { advanceTime, press } from '../render-app';
 
 const REORDER_LABEL = /^Reorder (.+), position \d+$/;

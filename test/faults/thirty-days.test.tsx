@@ -4,7 +4,7 @@ import { findPlanTemplate } from '@/lib/catalog/plan-templates';
 import { buildSettings } from '@/test/builders';
 import { createTestServices, type TestServices } from '@/test/create-test-services';
 import { finishWorkout, leaveSessionComplete, openTodaysWorkout } from '@/test/drivers/player';
-import { buyPremium } from '@/test/premium-steps';
+import { buyPremium } from '@/test/drivers/paywall';
 import { getStoredData, press, relaunchApp, renderApp } from '@/test/render-app';
 
 const TIMEOUT_MS = 600_000;

@@ -4,7 +4,7 @@ import type { FakeAdSlot } from '@/dev/ad-slot.fake';
 
 import { buildPremiumEntitlement } from '../builders';
 import { createTestServices } from '../create-test-services';
-import { buildOneSetPlan, completeOneSetWorkout } from '../platform-steps';
+import { buildOneSetPlan, completeOneSetWorkout } from '../drivers/one-set-workout';
 import { advanceTime, press, renderApp } from '../render-app';
 
 const AD_SHEET_HEADING = { name: 'Workout saved' };

@@ -4,8 +4,8 @@ import { getExercise } from '@/lib/catalog/exercises';
 
 import { createTestServices } from '../create-test-services';
 import { getLatestVideoPlayer } from '../expo-video.fake';
-import { emitVideoStatus, layOutCoach, openExerciseDetail } from '../library-steps';
-import { buyPremium } from '../premium-steps';
+import { emitVideoStatus, layOutCoach, openExerciseDetail } from '../drivers/library';
+import { buyPremium } from '../drivers/paywall';
 import { advanceTime, press, renderApp, setAppState } from '../render-app';
 
 const OFFLINE_MESSAGE = 'Video unavailable offline';

@@ -6,12 +6,8 @@ import { HealthSyncError } from '@/lib/services/health-sync';
 import { buildSession, buildSettings } from '../builders';
 import { createTestServices, type TestServices } from '../create-test-services';
 import type { FakeHealthSync } from '../health.fake';
-import {
-  buildOneSetPlan,
-  completeOneSetWorkout,
-  getSwitchValue,
-  setSwitch,
-} from '../platform-steps';
+import { buildOneSetPlan, completeOneSetWorkout } from '../drivers/one-set-workout';
+import { getSwitchValue, setSwitch } from '../drivers/switches';
 import { advanceTime, getStoredData, openTab, press, relaunchApp, renderApp } from '../render-app';
 
 const SWITCH_LABEL = 'Sync to Apple Health';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { EXERCISES } from '@/lib/catalog/exercises';
 
 import { buildPremiumEntitlement } from '../builders';
-import { getRowLabels, searchLibrary } from '../library-steps';
+import { getRowLabels, searchLibrary } from '../drivers/library';
 import { openTab, press, renderApp } from '../render-app';
 
 describe('for a free user', () => {

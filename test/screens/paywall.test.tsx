@@ -6,7 +6,7 @@ import { NO_ENTITLEMENT } from '@/lib/domain/entitlement';
 
 import { buildPremiumEntitlement } from '../builders';
 import { createTestServices } from '../create-test-services';
-import { buyPremium, SUBSCRIBE_LABEL } from '../premium-steps';
+import { buyPremium, SUBSCRIBE_LABEL } from '../drivers/paywall';
 import { advanceTime, getStoredData, openTab, press, renderApp } from '../render-app';
 
 async function openPaywall(mode: FakeBilling['mode'] = 'success') {

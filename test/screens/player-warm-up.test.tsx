@@ -11,7 +11,7 @@ import {
 } from '../drivers/player';
 import { getStoredData, press, renderApp } from '../render-app';
 import { getExercise } from '@/lib/catalog/exercises';
-import { setSwitch } from '../platform-steps';
+import { setSwitch } from '../drivers/switches';
 
 async function openWarmUp(): Promise<TestServices> {
   const services = await renderApp({ settings: buildSettings({ warmUpEnabled: true }) });

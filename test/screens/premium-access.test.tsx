@@ -4,9 +4,9 @@ import { getExercise } from '@/lib/catalog/exercises';
 
 import { buildPlan, buildPremiumEntitlement, buildRoutine, buildSession, NOW } from '../builders';
 import { createTestServices } from '../create-test-services';
-import { searchLibrary } from '../library-steps';
-import { buildOneSetPlan, finishOnlySet, ONE_SET_ITEMS } from '../platform-steps';
-import { buyPremium } from '../premium-steps';
+import { searchLibrary } from '../drivers/library';
+import { buildOneSetPlan, finishOnlySet, ONE_SET_ITEMS } from '../drivers/one-set-workout';
+import { buyPremium } from '../drivers/paywall';
 import { advanceTime, getStoredData, press, renderApp, setAppState } from '../render-app';
 
 const ADVANCED_PLAN = {

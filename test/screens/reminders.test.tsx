@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildPlan, buildSettings } from '../builders';
 import { createTestServices } from '../create-test-services';
-import { getSwitchValue, setSwitch } from '../platform-steps';
+import { getSwitchValue, setSwitch } from '../drivers/switches';
 import { launchApp, openTab, press, relaunchApp, renderApp, setAppState } from '../render-app';
 
 const SWITCH_LABEL = 'Workout reminders';

@@ -5,7 +5,7 @@ import type { UserData } from '@/lib/domain/user-data';
 import { buildPlan, buildProfile, buildSession, buildWeightEntry } from '../builders';
 import { createTestServices, type TestServices } from '../create-test-services';
 import { finishWorkout, openTodaysWorkout } from '../drivers/player';
-import { openExerciseDetail } from '../library-steps';
+import { openExerciseDetail } from '../drivers/library';
 import { getStoredData, openTab, press, relaunchApp, renderApp } from '../render-app';
 
 async function openReports(data: Partial<UserData> = {}): Promise<TestServices> {

@@ -11,8 +11,8 @@ import {
   selectExercise,
   typeRoutineName,
 } from '../drivers/routine-editor';
-import { openExerciseDetail } from '../library-steps';
-import { buyPremium } from '../premium-steps';
+import { openExerciseDetail } from '../drivers/library';
+import { buyPremium } from '../drivers/paywall';
 import { getStoredData, press, pressAndroidBack, renderApp } from '../render-app';
 
 const PUSH_UP = { exerciseId: 'push-up', reps: 8, rounds: 1 };

@@ -1,4 +1,4 @@
-import { press } from './render-app';
+import { press } from '../render-app';
 
 export const SUBSCRIBE_LABEL = 'Subscribe for $29.99/year';
 

@@ -1,9 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { Plan } from '@/lib/domain/plan';
 
-import { buildPlan } from './builders';
-import { advanceTime, press } from './render-app';
+import { buildPlan } from '../builders';
+import { advanceTime, press } from '../render-app';
 
 export const ONE_SET_ITEMS = [{ exerciseId: 'push-up', reps: 8, rounds: 1 }];
 
@@ -23,15 +21,4 @@ export async function finishOnlySet(): Promise<void> {
 export async function completeOneSetWorkout(dayIndex = 1): Promise<void> {
   await press(`Start day ${dayIndex}`);
   await finishOnlySet();
-}
-
-export async function setSwitch(label: string, value: boolean): Promise<void> {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
-  await advanceTime(0);
-}
-
-export function getSwitchValue(label: string): boolean {
-  // The native switch names its state `value` on iOS and `on` on Android.
-  const { value, on } = screen.getByLabelText(label).props;
-  return value ?? on;
 }

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DATABASE_LABELS } from '@/constants/labels';
 import { getExercise } from '@/lib/catalog/exercises';
 
-import { getLatestVideoPlayer } from './expo-video.fake';
-import { advanceTime, openTab, press } from './render-app';
+import { getLatestVideoPlayer } from '../expo-video.fake';
+import { advanceTime, openTab, press } from '../render-app';
 
 const EXERCISE_ROW_NAME = /, (Beginner|Intermediate|Advanced)(, New)?(, Premium)?$/;
 
