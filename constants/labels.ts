@@ -39,7 +39,12 @@ export const BMI_CATEGORY_LABELS = {
   obese: 'Obese',
 } as const;
 
-/** Formats `1 day` and `2 days`; pass `plural` for an irregular noun. */
+/** Rounds and groups thousands: `12,345`. */
+export function formatInteger(value: number): string {
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** Formats `1 day` and `3,650 days`; pass `plural` for an irregular noun. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

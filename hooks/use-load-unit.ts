@@ -1,9 +1,9 @@
 import { getLoadUnit, type LoadUnit } from '@/lib/domain/loads/load-units';
 
 import { useStore } from './use-store';
+import { useUnits } from './use-units';
 
 export function useLoadUnit(): LoadUnit {
-  return useStore(({ settings, profile }) =>
-    getLoadUnit(settings.ownedDumbbells, profile?.units ?? 'metric'),
-  );
+  const ownedDumbbells = useStore((state) => state.settings.ownedDumbbells);
+  return getLoadUnit(ownedDumbbells, useUnits());
 }

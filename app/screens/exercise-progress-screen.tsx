@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PersonalBestSummary, ProgressChart } from '@/components/reports/exercise-progress-summary';
-import { formatDayLabel, formatLargeCount } from '@/components/reports/report-labels';
+import { formatDayLabel } from '@/components/reports/report-labels';
 import { SetList } from '@/components/reports/set-list';
 import { useSetFormatter } from '@/components/reports/use-set-formatter';
 import { Card } from '@/components/ui/card';
@@ -19,6 +19,7 @@ import { findExercise } from '@/lib/catalog/exercises';
 import type { ExercisePerformance } from '@/lib/domain/loads/exercise-history';
 
 import type { ScreenProps } from '../navigation/routes';
+import { formatCount } from '@/constants/labels';
 
 export function ExerciseProgressScreen({
   navigation,
@@ -50,7 +51,7 @@ export function ExerciseProgressScreen({
       header={
         <ScreenHeader
           title={findExercise(exerciseId)?.name ?? 'Other exercise'}
-          subtitle={formatLargeCount(history.length, 'workout')}
+          subtitle={formatCount(history.length, 'workout')}
           onBack={navigation.goBack}
         />
       }

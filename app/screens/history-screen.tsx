@@ -2,14 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { formatInteger } from '@/components/reports/report-labels';
 import { SessionRow } from '@/components/reports/session-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
-import { formatCount } from '@/constants/labels';
+import { formatCount, formatInteger } from '@/constants/labels';
 import { colors } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { formatLocalDate } from '@/lib/domain/local-date';

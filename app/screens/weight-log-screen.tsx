@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { formatLargeCount } from '@/components/reports/report-labels';
 import { WeightRow } from '@/components/reports/weight-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useStore } from '@/hooks/use-store';
 
 import type { ScreenProps } from '../navigation/routes';
+import { formatCount } from '@/constants/labels';
 
 export function WeightLogScreen({ navigation }: ScreenProps<'WeightLog'>): ReactElement {
   const entries = useStore((state) => state.weightEntries);
@@ -32,7 +32,7 @@ export function WeightLogScreen({ navigation }: ScreenProps<'WeightLog'>): React
       header={
         <ScreenHeader
           title="Weight log"
-          subtitle={formatLargeCount(entries.length, 'entry', 'entries')}
+          subtitle={formatCount(entries.length, 'entry', 'entries')}
           onBack={navigation.goBack}
           trailing={
             <IconButton icon="plus" variant="tinted" aria-label="Add weight" onPress={addWeight} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatInteger } from '@/components/reports/report-labels';
 import { Text } from '@/components/ui/text';
 import { useAppStore } from '@/hooks/use-store';
 import type { BackupData } from '@/lib/domain/backup';
 import { findActivePlan } from '@/lib/domain/plan-progress';
 import type { UserData } from '@/lib/domain/user-data';
+import { formatInteger } from '@/constants/labels';
 
 type ComparedData = Pick<UserData, 'sessions' | 'weightEntries' | 'routines' | 'plans'>;
 

@@ -7,11 +7,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { formatCount, LEVEL_LABELS } from '@/constants/labels';
 import { levelColors } from '@/constants/theme';
-import { exerciseSchema, LEVELS } from '@/lib/domain/exercise';
+import { EXERCISE_CATEGORIES, LEVELS } from '@/lib/domain/exercise';
 
 import { CATEGORY_LABELS } from './library-labels';
 import { MuscleChips } from './muscle-chips';
 import { CLEARED_FILTERS, type ExerciseSearch } from './use-exercise-search';
+import { toggleMember } from '@/lib/domain/toggle-member';
 
 interface FilterSheetProps {
   isOpen: boolean;
@@ -37,17 +38,21 @@ export function FilterSheet({ isOpen, onClose, search }: FilterSheetProps): Reac
             label={LEVEL_LABELS[level]}
             color={levelColors[level]}
             isSelected={filters.levels.includes(level)}
-            onPress={() => updateFilters({ levels: toggleValue(filters.levels, level) })}
+            onPress={() => updateFilters({ levels: toggleMember(LEVELS, filters.levels, level) })}
           />
         ))}
       </FilterGroup>
       <FilterGroup title="Type">
-        {exerciseSchema.shape.category.options.map((category) => (
+        {EXERCISE_CATEGORIES.map((category) => (
           <Chip
             key={category}
             label={CATEGORY_LABELS[category]}
             isSelected={filters.categories.includes(category)}
-            onPress={() => updateFilters({ categories: toggleValue(filters.categories, category) })}
+            onPress={() =>
+              updateFilters({
+                categories: toggleMember(EXERCISE_CATEGORIES, filters.categories, category),
+              })
+            }
           />
         ))}
       </FilterGroup>
@@ -78,8 +83,4 @@ function FilterGroup({ title, children }: { title: string; children: ReactNode }
       <View className="flex-row flex-wrap gap-x-2">{children}</View>
     </View>
   );
-}
-
-function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }

@@ -6,9 +6,9 @@ import { FocusAreaChips } from '@/components/profile/focus-area-chips';
 import { useHaptics } from '@/components/ui/haptics';
 import { applyOpacity, colors, muscleColors } from '@/constants/theme';
 import { MUSCLE_GROUPS, type MuscleGroup } from '@/lib/domain/exercise';
-import { toggleMember } from '@/lib/domain/profile-draft';
 
 import { StepLayout, type StepProps } from './step-layout';
+import { toggleMember } from '@/lib/domain/toggle-member';
 
 /** Room for the Front and Back captions under the figures. */
 const CAPTION_HEIGHT = 24;

@@ -10,10 +10,10 @@ import { GOAL_LABELS, LEVEL_LABELS, LIMITATION_LABELS } from '@/constants/labels
 import { levelColors } from '@/constants/theme';
 import { LEVELS, STRAIN_TAGS } from '@/lib/domain/exercise';
 import { GOALS } from '@/lib/domain/profile';
-import { toggleMember } from '@/lib/domain/profile-draft';
 
 import { StepFigure } from './step-figure';
 import { StepLayout, type StepProps } from './step-layout';
+import { toggleMember } from '@/lib/domain/toggle-member';
 
 const GOAL_COVERS = { loseWeight: 'abs', buildMuscle: 'arms', gainStrength: 'legs' } as const;
 const LEVEL_COVERS = {

@@ -17,7 +17,7 @@ function findPhaseLabel(state: PlayerState): string | undefined {
   return state.isSecondSide ? 'Second side' : 'First side';
 }
 
-/** Straddles the top edge of its parent. */
+/** Is centred on the top edge of its parent. */
 export function PhaseBadge({ state }: { state: PlayerState }): ReactElement | null {
   const label = findPhaseLabel(state);
   if (!label) return null;

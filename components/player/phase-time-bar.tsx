@@ -9,7 +9,7 @@ import { getCurrentSet, getPhaseDurationMs } from '@/lib/domain/workout/player-s
 
 import { getPhaseColor } from './phase-color';
 
-/** The fraction left at the next readout, so that the bar glides to zero as the phase ends. */
+/** The fraction left at the next readout, so that the bar animates to zero as the phase ends. */
 function getRemainingFraction({ state, readout }: PlayerSnapshot): number {
   const { target } = getCurrentSet(state);
   const durationMs = getPhaseDurationMs(state);

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { durationsMs } from '@/constants/theme';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/domain/workout/player-reducer';
 
-/** Absorbs the second half of a double tap, which would otherwise dismiss Session Complete unseen. */
+/** Ignores the second tap of a double tap, which would otherwise dismiss Session Complete unseen. */
 export function WorkoutSaved({ sessionId }: { sessionId: string }): ReactElement {
   const navigation = useNavigation();
 

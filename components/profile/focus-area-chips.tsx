@@ -6,7 +6,7 @@ import { mergeClasses } from '@/components/ui/class-names';
 import { MUSCLE_GROUP_LABELS } from '@/constants/labels';
 import { muscleColors } from '@/constants/theme';
 import { MUSCLE_GROUPS, type MuscleGroup } from '@/lib/domain/exercise';
-import { toggleMember } from '@/lib/domain/profile-draft';
+import { toggleMember } from '@/lib/domain/toggle-member';
 
 interface FocusAreaChipsProps {
   focusAreas: MuscleGroup[];

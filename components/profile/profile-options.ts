@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/icon';
 import type { Level, StrainTag } from '@/lib/domain/exercise';
-import type { Goal } from '@/lib/domain/profile';
+import { GENDERS, type Goal } from '@/lib/domain/profile';
+import { GENDER_LABELS } from '@/constants/labels';
 
 interface OptionDetails {
   icon: IconName;
@@ -30,3 +31,5 @@ export const UNITS_OPTIONS = [
   { value: 'metric', label: 'kg, cm' },
   { value: 'imperial', label: 'lb, ft' },
 ] as const;
+
+export const GENDER_OPTIONS = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));

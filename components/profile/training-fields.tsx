@@ -5,16 +5,15 @@ import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { GENDER_LABELS, GOAL_LABELS, LEVEL_LABELS, LIMITATION_LABELS } from '@/constants/labels';
+import { GOAL_LABELS, LEVEL_LABELS, LIMITATION_LABELS } from '@/constants/labels';
 import { levelColors } from '@/constants/theme';
 import { LEVELS, STRAIN_TAGS } from '@/lib/domain/exercise';
-import { GENDERS, GOALS } from '@/lib/domain/profile';
-import { type ProfileDraft, toggleMember } from '@/lib/domain/profile-draft';
+import { GOALS } from '@/lib/domain/profile';
+import type { ProfileDraft } from '@/lib/domain/profile-draft';
 
 import { FocusAreaChips } from './focus-area-chips';
-import { GOAL_DETAILS } from './profile-options';
-
-const GENDER_OPTIONS = GENDERS.map((value) => ({ value, label: GENDER_LABELS[value] }));
+import { GENDER_OPTIONS, GOAL_DETAILS } from './profile-options';
+import { toggleMember } from '@/lib/domain/toggle-member';
 
 interface TrainingFieldsProps {
   draft: ProfileDraft;

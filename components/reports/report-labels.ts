@@ -2,16 +2,7 @@ import { formatLocalDate, type LocalDate } from '@/lib/domain/local-date';
 import type { Units } from '@/lib/domain/profile';
 import type { Session } from '@/lib/domain/session';
 import { convertWeightFromKg, getWeightUnit, roundToTenth } from '@/lib/domain/units';
-
-/** Groups thousands: `12,345`. */
-export function formatInteger(value: number): string {
-  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
-}
-
-/** Like `formatCount`, for counts that reach the thousands: `3,650 entries`. */
-export function formatLargeCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
-}
+import { formatInteger } from '@/constants/labels';
 
 /** Appends the year to `pattern` unless `date` is in the year of `today`. */
 export function formatDateInContext(date: LocalDate, today: LocalDate, pattern: string): string {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MainCard } from '@/components/ui/main-card';
-import { StatTile } from '@/components/ui/stat-tile';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { FEELINGS } from '@/constants/feelings';
@@ -14,10 +13,9 @@ import { formatVolume } from '@/lib/domain/loads/load-units';
 import { calculateVolumeKg } from '@/lib/domain/loads/volume';
 import { formatLocalDate } from '@/lib/domain/local-date';
 import type { Session } from '@/lib/domain/session';
-import { formatClockTime } from '@/lib/domain/workout/duration-format';
 
-import { formatInteger } from './report-labels';
 import { SESSION_STATUS_STYLES } from './session-row';
+import { SessionStats } from '@/components/session-complete/session-stats';
 
 const INCOMPLETE_EXPLANATIONS = {
   quit: 'You ended this workout early.',
@@ -56,25 +54,7 @@ export function SessionSummary({ session }: { session: Session }): ReactElement 
           <Text variant="bodySmall">{INCOMPLETE_EXPLANATIONS[session.incompleteReason]}</Text>
         )}
       </MainCard>
-      <View className="flex-row gap-2">
-        <StatTile
-          icon="clock-outline"
-          color={colors.info}
-          value={formatClockTime(session.durationSec)}
-          label="Duration"
-        />
-        <StatTile
-          icon="fire"
-          color={colors.warning}
-          value={formatInteger(session.kcal)}
-          label="Calories"
-        />
-        <StatTile
-          icon="dumbbell"
-          value={`${session.completedItems}/${session.totalItems}`}
-          label="Exercises"
-        />
-      </View>
+      <SessionStats session={session} />
     </>
   );
 }

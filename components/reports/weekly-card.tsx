@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
-import { formatCount } from '@/constants/labels';
+import { formatCount, formatInteger } from '@/constants/labels';
 import { colors } from '@/constants/theme';
 import { useStore } from '@/hooks/use-store';
 import { addDays, formatLocalDate, getWeekStart, type LocalDate } from '@/lib/domain/local-date';
@@ -13,7 +13,7 @@ import type { SessionTotals } from '@/lib/domain/reports/session-totals';
 import { summarizeWeek, WEEK_DAY_COUNT } from '@/lib/domain/reports/weekly-activity';
 
 import { PeriodPager } from './period-pager';
-import { formatDateInContext, formatInteger } from './report-labels';
+import { formatDateInContext } from './report-labels';
 import { WeeklyBarChart } from './weekly-bar-chart';
 
 const METRIC_OPTIONS = [

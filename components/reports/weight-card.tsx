@@ -19,8 +19,9 @@ import { convertWeightFromKg, formatWeight } from '@/lib/domain/units';
 import type { WeightEntry } from '@/lib/domain/weight-entry';
 
 import { DatedLineChart } from './dated-line-chart';
-import { formatDateInContext, formatInteger, formatWeightChange } from './report-labels';
+import { formatDateInContext, formatWeightChange } from './report-labels';
 import { WeightRow } from './weight-row';
+import { formatInteger } from '@/constants/labels';
 
 const RECENT_ENTRY_COUNT = 3;
 

@@ -8,11 +8,11 @@ const PIECE_COUNT = 28;
 const PIECE_COLORS = [colors.accent, ...Object.values(muscleColors)];
 
 /** Multiples of an irrational number scatter evenly over 0..1 without a random source. */
-function scatter(index: number, step: number): number {
+function getScatterFraction(index: number, step: number): number {
   return ((index + 1) * step) % 1;
 }
 
-/** One shower over the parent, which must clip it. */
+/** Plays once over the parent, which must clip it. */
 export function Confetti(): ReactElement | null {
   if (useReducedMotion()) return null;
 
@@ -24,7 +24,7 @@ export function Confetti(): ReactElement | null {
           style={{
             position: 'absolute',
             top: -16,
-            left: `${scatter(index, Math.SQRT2) * 100}%`,
+            left: `${getScatterFraction(index, Math.SQRT2) * 100}%`,
             width: 7,
             height: index % 3 === 0 ? 7 : 12,
             borderRadius: 2,
@@ -40,8 +40,8 @@ export function Confetti(): ReactElement | null {
                 ],
               },
             },
-            animationDuration: 1500 + scatter(index, Math.PI) * 1100,
-            animationDelay: scatter(index, Math.E) * 900,
+            animationDuration: 1500 + getScatterFraction(index, Math.PI) * 1100,
+            animationDelay: getScatterFraction(index, Math.E) * 900,
             animationTimingFunction: 'ease-in',
             animationFillMode: 'both',
           }}

@@ -123,3 +123,15 @@ it('rejects a training day without items', () => {
   const text = serialize({ ...DATA, plans: [buildPlan({ items: [] })] });
   expect(parseBackup(text, CATALOG).fault).toMatchObject({ collection: 'plans' });
 });
+
+it('rejects a dumbbell step below the minimum of the form', () => {
+  const ownedDumbbells = {
+    kind: 'adjustable',
+    unit: 'kg',
+    minLoad: 2,
+    maxLoad: 24,
+    step: 0.0001,
+  } as const;
+  const text = serialize({ ...DATA, settings: buildSettings({ ownedDumbbells }) });
+  expect(parseBackup(text, CATALOG).fault).toMatchObject({ collection: 'settings' });
+});

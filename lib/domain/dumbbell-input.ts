@@ -1,5 +1,5 @@
 import { parseDecimalInput } from './measurement-input';
-import type { OwnedDumbbells } from './settings';
+import { MAX_LOADS, MIN_LOAD, MIN_LOAD_STEP, type OwnedDumbbells } from './settings';
 import type { LoadUnit } from './loads/load-units';
 
 export type DumbbellField = 'load' | 'minLoad' | 'maxLoad' | 'step';
@@ -14,10 +14,6 @@ interface DumbbellResult {
   dumbbells?: OwnedDumbbells;
   errors: Partial<Record<DumbbellField, string>>;
 }
-
-const MIN_LOAD = 0.5;
-const MAX_LOADS: Record<LoadUnit, number> = { kg: 100, lb: 220 };
-const MIN_STEP = 0.25;
 
 export function formatDumbbellInput(
   dumbbells: OwnedDumbbells | undefined,
@@ -65,11 +61,12 @@ export function parseDumbbellInput(input: DumbbellInput): DumbbellResult {
   }
 
   const loadSpan = Number((maxLoad - minLoad).toFixed(2));
-  if (loadSpan < MIN_STEP) return { errors: { maxLoad: `Enter more than ${minLoad} ${unit}` } };
+  if (loadSpan < MIN_LOAD_STEP)
+    return { errors: { maxLoad: `Enter more than ${minLoad} ${unit}` } };
 
-  const step = parseInRange(input.step, MIN_STEP, loadSpan);
+  const step = parseInRange(input.step, MIN_LOAD_STEP, loadSpan);
   if (step === null) {
-    return { errors: { step: `Enter a step between ${MIN_STEP} and ${loadSpan} ${unit}` } };
+    return { errors: { step: `Enter a step between ${MIN_LOAD_STEP} and ${loadSpan} ${unit}` } };
   }
   return { dumbbells: { kind, unit, minLoad, maxLoad, step }, errors: {} };
 }

@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 export const MUSCLE_GROUPS = ['shoulders', 'arms', 'chest', 'back', 'abs', 'legs'] as const;
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export const EXERCISE_CATEGORIES = ['strength', 'warmUp', 'stretch'] as const;
 export const EXERCISE_DATABASES = ['dumbbell', 'bodyweight'] as const;
 
 /** An exercise lists the tags that apply to it; a Profile lists the tags to avoid. */
 export const STRAIN_TAGS = ['jumping', 'kneeLoad', 'wristLoad', 'overhead'] as const;
 
-export const MOVEMENT_PATTERNS = [
+const MOVEMENT_PATTERNS = [
   'squat',
   'lunge',
   'hinge',
@@ -40,7 +41,7 @@ export const exerciseSchema = z.strictObject({
   name: z.string().min(1),
   aliases: z.array(z.string()),
   database: z.enum(EXERCISE_DATABASES),
-  category: z.enum(['strength', 'warmUp', 'stretch']),
+  category: z.enum(EXERCISE_CATEGORIES),
   /** The primary group comes first. */
   muscleGroups: z.array(muscleGroupSchema).min(1),
   movementPattern: z.enum(MOVEMENT_PATTERNS),

@@ -107,14 +107,3 @@ export function haveSamePlanInputs(left: ProfileAnswers, right: ProfileAnswers):
     haveSameMembers(left.limitations, right.limitations)
   );
 }
-
-/** Adds or removes `member`; the result follows the order of `allMembers`. */
-export function toggleMember<Member>(
-  allMembers: readonly Member[],
-  selectedMembers: readonly Member[],
-  member: Member,
-): Member[] {
-  return allMembers.filter(
-    (candidate) => selectedMembers.includes(candidate) !== (candidate === member),
-  );
-}

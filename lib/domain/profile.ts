@@ -7,7 +7,7 @@ export const GOALS = ['loseWeight', 'buildMuscle', 'gainStrength'] as const;
 export const HEIGHT_CM_RANGE = { min: 100, max: 250 } as const;
 
 export const genderSchema = z.enum(GENDERS);
-export const unitsSchema = z.enum(['metric', 'imperial']);
+const unitsSchema = z.enum(['metric', 'imperial']);
 
 export const profileSchema = z.object({
   id: z.string(),

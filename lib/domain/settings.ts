@@ -6,17 +6,22 @@ import { genderSchema } from './profile';
 export const SPEEDS = [0.75, 1, 1.25] as const;
 export const REST_SEC_RANGE = { min: 5, max: 180 } as const;
 
+export const MIN_LOAD = 0.5;
+export const MAX_LOADS = { kg: 100, lb: 220 } as const;
+export const MIN_LOAD_STEP = 0.25;
+
 const loadUnitSchema = z.enum(['kg', 'lb']);
+const loadSchema = z.number().min(MIN_LOAD).max(MAX_LOADS.lb);
 
 /** Loads are kept in the unit printed on the dumbbells, so that every step is exact. */
 const ownedDumbbellsSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('fixed'), unit: loadUnitSchema, load: z.number().positive() }),
+  z.object({ kind: z.literal('fixed'), unit: loadUnitSchema, load: loadSchema }),
   z.object({
     kind: z.literal('adjustable'),
     unit: loadUnitSchema,
-    minLoad: z.number().positive(),
-    maxLoad: z.number().positive(),
-    step: z.number().positive(),
+    minLoad: loadSchema,
+    maxLoad: loadSchema,
+    step: z.number().min(MIN_LOAD_STEP),
   }),
 ]);
 
@@ -47,7 +52,6 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type OwnedDumbbells = z.infer<typeof ownedDumbbellsSchema>;
-export type Speed = Settings['speed'];
 
 export const DEFAULT_SETTINGS: Settings = {
   speed: 1,

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../local-date';
-import { toDayNumber } from './day-number';
+import { getDayNumber } from './day-number';
 
 export interface DatedValue {
   date: LocalDate;
@@ -28,13 +28,13 @@ function downsampleValues(
 ): readonly DatedValue[] {
   if (values.length <= MAX_LINE_POINT_COUNT) return values;
   const innerValues = values.slice(1, -1);
-  const firstDay = toDayNumber(values[0].date);
-  const dayCount = toDayNumber(values[values.length - 1].date) - firstDay + 1;
+  const firstDay = getDayNumber(values[0].date);
+  const dayCount = getDayNumber(values[values.length - 1].date) - firstDay + 1;
   // Buckets have equal durations, so that no bucket spans a long gap between two entries.
   const bucketDayCount = Math.ceil(dayCount / (MAX_LINE_POINT_COUNT - 2));
   const buckets = new Map<number, DatedValue[]>();
   for (const datedValue of innerValues) {
-    const bucketIndex = Math.floor((toDayNumber(datedValue.date) - firstDay) / bucketDayCount);
+    const bucketIndex = Math.floor((getDayNumber(datedValue.date) - firstDay) / bucketDayCount);
     const bucket = buckets.get(bucketIndex);
     if (bucket) bucket.push(datedValue);
     else buckets.set(bucketIndex, [datedValue]);
@@ -52,11 +52,11 @@ export function createLineSeries(
   aggregation: Aggregation = 'mean',
 ): LinePoint[] {
   if (values.length === 0) return [];
-  const firstDay = toDayNumber(values[0].date);
-  const spanDayCount = toDayNumber(values[values.length - 1].date) - firstDay;
+  const firstDay = getDayNumber(values[0].date);
+  const spanDayCount = getDayNumber(values[values.length - 1].date) - firstDay;
   return downsampleValues(values, aggregation).map(({ date, value }) => ({
     date,
     value,
-    position: spanDayCount === 0 ? 0.5 : (toDayNumber(date) - firstDay) / spanDayCount,
+    position: spanDayCount === 0 ? 0.5 : (getDayNumber(date) - firstDay) / spanDayCount,
   }));
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../local-date';
 import type { Session } from '../session';
-import { toDayNumber } from './day-number';
+import { getDayNumber } from './day-number';
 
 export interface Streak {
   currentDayCount: number;
@@ -42,10 +42,10 @@ export function calculateStreak(
   const trainingDays = new Set(
     sessions
       .filter((session) => session.status === 'complete')
-      .map((session) => toDayNumber(session.localDate)),
+      .map((session) => getDayNumber(session.localDate)),
   );
-  const runs = groupIntoRuns(trainingDays, restDates.map(toDayNumber));
-  const currentDay = toDayNumber(today);
+  const runs = groupIntoRuns(trainingDays, restDates.map(getDayNumber));
+  const currentDay = getDayNumber(today);
   const currentRun = runs.find(
     (run) => run.firstDay <= currentDay && run.lastDay >= currentDay - 1,
   );

@@ -85,7 +85,7 @@ export class Repository {
   deleteAll(): Promise<void> {
     return this.enqueue(async () => {
       const keys = await this.services.storage.getAllKeys();
-      // Oldest first: removing the newest marker before the others would revive older data.
+      // Oldest first: removing the newest marker before the others would make an older generation current.
       for (const index of findCommittedGenerations(keys)) {
         await this.services.storage.removeItem(getCommitMarkerKey(index));
       }
