@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { MOTION_LOADERS } from '@/assets/generated/motions';
@@ -32,6 +32,15 @@ describe('npm run coach:compile', () => {
   test('has left no motion stale', () => {
     expect(COMPILED_KEYS.filter(isStale)).toEqual([]);
   });
+});
+
+test('isAlternating marks exactly the reps exercises whose motion alternates', () => {
+  const mismatches = EXERCISES.filter(({ mode, animationKey, isAlternating = false }) => {
+    const { sideMode } = JSON.parse(readFileSync(`data/motions/${animationKey}.json`, 'utf8'));
+    return isAlternating !== (mode === 'reps' && sideMode === 'alternate');
+  });
+
+  expect(mismatches.map(({ id }) => id)).toEqual([]);
 });
 
 describe('npm run coach:thumbnails', () => {
