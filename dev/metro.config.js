@@ -8,6 +8,9 @@ const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [repositoryRoot];
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 // Stands in for the video host, on the same port as the bundle.
 config.server.enhanceMiddleware = (middleware) => (request, response, next) =>

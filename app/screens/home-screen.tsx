@@ -8,6 +8,7 @@ import { PlanDaysCard } from '@/components/home/plan-days-card';
 import { StockPlanSection } from '@/components/home/stock-plan-section';
 import { WeekStrip } from '@/components/home/week-strip';
 import { RoutineSection } from '@/components/routines/routine-section';
+import { BelowFold } from '@/components/ui/below-fold';
 import { Screen } from '@/components/ui/screen';
 
 export function HomeScreen(): ReactElement {
@@ -17,10 +18,12 @@ export function HomeScreen(): ReactElement {
       <HomeBanner />
       <PlanCard />
       <PlanDaysCard />
-      <RoutineSection />
-      <StockPlanSection />
-      {/* Last, so that an ad that arrives late or never moves nothing. */}
-      <HomeAd />
+      <BelowFold>
+        <RoutineSection />
+        <StockPlanSection />
+        {/* Last, so that an ad that arrives late or never moves nothing. */}
+        <HomeAd />
+      </BelowFold>
     </Screen>
   );
 }

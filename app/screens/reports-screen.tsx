@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { BmiCard } from '@/components/reports/bmi-card';
 import { CalendarCard } from '@/components/reports/calendar-card';
@@ -7,6 +7,7 @@ import { StreakCard } from '@/components/reports/streak-card';
 import { TotalsRow } from '@/components/reports/totals-row';
 import { WeeklyCard } from '@/components/reports/weekly-card';
 import { WeightCard } from '@/components/reports/weight-card';
+import { BelowFold } from '@/components/ui/below-fold';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
@@ -16,22 +17,12 @@ export function ReportsScreen(): ReactElement {
       <TotalsRow />
       <StreakCard />
       <CalendarCard />
-      <LowerCards />
+      <BelowFold>
+        <WeeklyCard />
+        <WeightCard />
+        <BmiCard />
+        <PersonalBestsCard />
+      </BelowFold>
     </Screen>
-  );
-}
-
-/** These start below the fold, so they mount in a background render after the tab has opened. */
-function LowerCards(): ReactElement | null {
-  const hasOpened = useDeferredValue(true, false);
-  if (!hasOpened) return null;
-
-  return (
-    <>
-      <WeeklyCard />
-      <WeightCard />
-      <BmiCard />
-      <PersonalBestsCard />
-    </>
   );
 }

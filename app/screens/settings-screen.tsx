@@ -10,6 +10,7 @@ import { ProfileCard } from '@/components/settings/profile-card';
 import { ResetSettings } from '@/components/settings/reset-settings';
 import { TrainingSettings } from '@/components/settings/training-settings';
 import { WorkoutSettings } from '@/components/settings/workout-settings';
+import { BelowFold } from '@/components/ui/below-fold';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -24,19 +25,21 @@ export function SettingsScreen(): ReactElement {
       <PremiumCard />
       <TrainingSettings />
       <CoachSettings />
-      <WorkoutSettings />
-      <ReminderSettings />
-      <HealthSyncSettings />
-      <BackupSettings />
-      <SettingsGroup title="App">
-        <SettingsRow
-          icon="information"
-          title="About Pairlift"
-          description="Privacy, health notice and licences"
-          onPress={() => navigation.navigate('About')}
-        />
-      </SettingsGroup>
-      <ResetSettings />
+      <BelowFold>
+        <WorkoutSettings />
+        <ReminderSettings />
+        <HealthSyncSettings />
+        <BackupSettings />
+        <SettingsGroup title="App">
+          <SettingsRow
+            icon="information"
+            title="About Pairlift"
+            description="Privacy, health notice and licences"
+            onPress={() => navigation.navigate('About')}
+          />
+        </SettingsGroup>
+        <ResetSettings />
+      </BelowFold>
     </Screen>
   );
 }

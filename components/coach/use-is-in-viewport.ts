@@ -5,9 +5,13 @@ import { useWindowDimensions, type View } from 'react-native';
 const MEASUREMENT_INTERVAL_MS = 250;
 
 /** False while the view is scrolled out of the window. Measures only while `isEnabled`. */
-export function useIsInViewport(viewRef: RefObject<View | null>, isEnabled: boolean): boolean {
+export function useIsInViewport(
+  viewRef: RefObject<View | null>,
+  isEnabled: boolean,
+  { initialValue } = { initialValue: true },
+): boolean {
   const windowHeight = useWindowDimensions().height;
-  const [isInViewport, setIsInViewport] = useState(true);
+  const [isInViewport, setIsInViewport] = useState(initialValue);
 
   useEffect(() => {
     if (!isEnabled) return;
