@@ -99,7 +99,7 @@ export function triangulateMesh({ vertices, faces }: Mesh): Mesh {
 }
 
 /** Returns the face normal scaled by the face area. */
-export function getAreaVector(vertices: Vertex[], face: number[]): Vector3 {
+function getAreaVector(vertices: Vertex[], face: number[]): Vector3 {
   const [a, b, c, d = a] = face.map((index) => vertices[index].position);
   return c.clone().sub(a).cross(d.clone().sub(b)).multiplyScalar(0.5);
 }
