@@ -1,37 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatInteger, formatWeightChange } from '@/components/reports/report-labels';
+import { formatWeightChange } from '@/components/reports/report-labels';
 import { Card } from '@/components/ui/card';
-import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/theme';
 import { useLoadUnit } from '@/hooks/use-load-unit';
-import { useStore } from '@/hooks/use-store';
 import { getExercise } from '@/lib/catalog/exercises';
 import { convertLoadFromKg, formatLoad } from '@/lib/domain/loads/load-units';
 import type { PlanSummary } from '@/lib/domain/plan-summary';
 import { formatWeight } from '@/lib/domain/units';
+import { TotalsTiles } from '@/components/reports/totals-tiles';
+import { useUnits } from '@/hooks/use-units';
 
 const MAX_LOAD_ROW_COUNT = 5;
 
 export function PlanResults({ summary }: { summary: PlanSummary }): ReactElement {
-  const units = useStore((state) => state.profile?.units ?? 'metric');
+  const units = useUnits();
   const loadUnit = useLoadUnit();
-  const { sessionCount, minutes, kcal, weightChange, loadChanges } = summary;
+  const { weightChange, loadChanges } = summary;
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <StatTile icon="dumbbell" value={formatInteger(sessionCount)} label="Workouts" />
-        <StatTile
-          icon="clock-outline"
-          color={colors.info}
-          value={formatInteger(minutes)}
-          label="Minutes"
-        />
-        <StatTile icon="fire" color={colors.warning} value={formatInteger(kcal)} label="kcal" />
-      </View>
+      <TotalsTiles totals={summary} />
       <Card title="Body weight">
         {weightChange ? (
           <ChangeRow
