@@ -8,6 +8,7 @@ import { SetList } from '@/components/reports/set-list';
 import { useSetFormatter } from '@/components/reports/use-set-formatter';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListCell } from '@/components/ui/list-cell';
 import { ListRow } from '@/components/ui/list-row';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
@@ -67,6 +68,7 @@ export function ExerciseProgressScreen({
         <FlashList
           data={newestFirst}
           keyExtractor={({ sessionId }) => sessionId}
+          CellRendererComponent={ListCell}
           renderItem={renderPerformance}
           contentContainerStyle={LIST_CONTENT_STYLE}
           ListHeaderComponent={

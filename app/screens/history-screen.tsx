@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { SessionRow } from '@/components/reports/session-row';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListCell } from '@/components/ui/list-cell';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -57,6 +58,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       ) : (
         <FlashList
           data={rows}
+          CellRendererComponent={ListCell}
           renderItem={renderRow}
           keyExtractor={(row) => (isMonth(row) ? row.monthStart : row.id)}
           getItemType={(row) => (isMonth(row) ? 'month' : 'session')}

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { PersonalBestRow } from '@/components/reports/personal-best-row';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListCell } from '@/components/ui/list-cell';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -48,6 +49,7 @@ export function PersonalBestsScreen({ navigation }: ScreenProps<'PersonalBests'>
       <FlashList
         data={matchingBests}
         keyExtractor={({ set }) => set.exerciseId}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <PersonalBestRow best={item} className="mb-2" />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { NoRoutines } from '@/components/routines/no-routines';
 import { RoutineCard } from '@/components/routines/routine-card';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListCell } from '@/components/ui/list-cell';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -38,6 +39,7 @@ export function RoutinesScreen({ navigation }: ScreenProps<'Routines'>): ReactEl
       <FlashList
         data={routines}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <RoutineCard routine={item} className="mb-2" />}
         // The default would keep the old first row in place and hide a new routine above it.
         maintainVisibleContentPosition={{ disabled: true }}

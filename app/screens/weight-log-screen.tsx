@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { WeightRow } from '@/components/reports/weight-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListCell } from '@/components/ui/list-cell';
 import { LIST_CONTENT_STYLE } from '@/components/ui/list-styles';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -43,6 +44,7 @@ export function WeightLogScreen({ navigation }: ScreenProps<'WeightLog'>): React
       <FlashList
         data={rows}
         keyExtractor={({ entry }) => entry.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <WeightRow {...item} className="mb-2" />}
         // The default would keep the old first row in place and hide a new entry above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/ui/list-cell';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DATABASE_LABELS } from '@/constants/labels';
 import type { Exercise } from '@/lib/domain/exercise';
@@ -67,6 +68,7 @@ export function ExerciseBrowser({ search, renderRow }: ExerciseBrowserProps): Re
         ref={listRef}
         data={exercises}
         keyExtractor={getExerciseId}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoMatches search={search} />}
