@@ -7,14 +7,22 @@ import { mergeClasses } from '@/components/ui/class-names';
 import { ExerciseVideo, type VideoStatus } from './exercise-video';
 import { VideoNotice } from './video-notice';
 
+const NOTICE_CLASSES = {
+  top: { stage: 'flex-col-reverse', notice: 'top-0 items-start pl-2 pr-14 pt-2' },
+  bottom: { stage: 'flex-col', notice: 'bottom-0 items-center px-2 pb-3' },
+} as const;
+
 interface DemonstrationStageProps extends Omit<CoachViewProps, 'className' | 'style'> {
   /** When defined, the video replaces the animation for as long as it can play. */
   videoUrl?: string;
+  /** Where the loading and offline messages appear; `top` leaves the right corner free. */
+  noticeEdge?: keyof typeof NOTICE_CLASSES;
 }
 
 /** Fills its parent. */
 export function DemonstrationStage({
   videoUrl,
+  noticeEdge = 'bottom',
   isPlaying = true,
   speed = 1,
   isMirrored = false,
@@ -31,7 +39,7 @@ export function DemonstrationStage({
   const isVideoShown = videoUrl !== undefined && videoStatus === 'ready';
 
   return (
-    <View className="flex-1">
+    <View className={mergeClasses('flex-1', NOTICE_CLASSES[noticeEdge].stage)}>
       {/* Frozen rather than unmounted behind the video, so that it takes over without a delay. */}
       <View
         aria-hidden={isVideoShown}
@@ -61,11 +69,11 @@ export function DemonstrationStage({
         />
       )}
       {videoUrl !== undefined && !isVideoShown && (
-        // The lasting message takes its own row, so that it never covers the coach's feet.
+        // The lasting message takes its own row, so that it never covers the coach.
         <View
           className={mergeClasses(
-            'items-center px-2 pb-3',
-            videoStatus === 'loading' && 'absolute inset-x-0 bottom-0',
+            NOTICE_CLASSES[noticeEdge].notice,
+            videoStatus === 'loading' && 'absolute inset-x-0',
           )}
         >
           <VideoNotice

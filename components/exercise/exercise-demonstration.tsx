@@ -27,6 +27,7 @@ export function ExerciseDemonstration({
       <DemonstrationStage
         {...stageProps}
         animationKey={exercise.animationKey}
+        noticeEdge="top"
         videoUrl={isVideoSelected ? videoUrl : undefined}
       />
       {videoUrl !== undefined && (

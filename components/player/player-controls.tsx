@@ -4,9 +4,15 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { usePlayerSize } from '@/hooks/player/use-player-size';
+import { type PlayerSize, usePlayerSize } from '@/hooks/player/use-player-size';
 import { type PlayerCommand, REST_EXTENSION_SEC } from '@/lib/domain/workout/player-reducer';
 import { getCurrentSet, isPaused, type PlayerState } from '@/lib/domain/workout/player-state';
+
+const SIZE_CLASSES: Record<PlayerSize, { main: string; side: string }> = {
+  compact: { main: 'min-h-[52px]', side: 'h-[52px] w-[52px]' },
+  regular: { main: 'min-h-14', side: 'h-14 w-14' },
+  tall: { main: 'min-h-16', side: 'h-16 w-16' },
+};
 
 interface MainControl {
   label: string;
@@ -32,8 +38,7 @@ interface PlayerControlsProps {
 
 export function PlayerControls({ state, dispatch }: PlayerControlsProps): ReactElement {
   const { label, icon, type } = getMainControl(state);
-  const isTall = usePlayerSize() === 'tall';
-  const sideClassName = isTall ? 'h-16 w-16' : 'h-14 w-14';
+  const { main: mainClassName, side: sideClassName } = SIZE_CLASSES[usePlayerSize()];
 
   return (
     <View className="flex-row items-center gap-3">
@@ -49,7 +54,7 @@ export function PlayerControls({ state, dispatch }: PlayerControlsProps): ReactE
         label={label}
         icon={icon}
         variant={state.phase === 'rest' || state.phase === 'sideSwitch' ? 'warning' : 'primary'}
-        className={isTall ? 'min-h-16 flex-1 rounded-full' : 'flex-1 rounded-full px-2'}
+        className={`${mainClassName} flex-1 rounded-full px-2`}
         onPress={() => dispatch({ type })}
       />
       {state.phase === 'rest' ? (

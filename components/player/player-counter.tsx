@@ -15,7 +15,12 @@ import { getPhaseColor } from './phase-color';
 import { getExercise } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/domain/exercise';
 
-const FONT_SIZES: Record<PlayerSize, number> = { compact: 96, regular: 96, tall: 116 };
+/** Digits are shorter than their font size, so a lower row leaves more of the screen to the coach. */
+const DIMENSIONS: Record<PlayerSize, { fontSize: number; rowHeight: number }> = {
+  compact: { fontSize: 96, rowHeight: 80 },
+  regular: { fontSize: 96, rowHeight: 92 },
+  tall: { fontSize: 116, rowHeight: 112 },
+};
 
 interface CounterContent {
   value: string;
@@ -49,7 +54,7 @@ function getCounterContent({ state, readout }: PlayerSnapshot): CounterContent {
 /** The countdown or the rep count, sized to be read from two metres away. */
 export function PlayerCounter({ controller }: { controller: PlayerController }): ReactElement {
   const snapshot = usePlayerSnapshot(controller, (current) => current);
-  const fontSize = FONT_SIZES[usePlayerSize()];
+  const { fontSize, rowHeight } = DIMENSIONS[usePlayerSize()];
   const { value, unit, accessibilityLabel } = getCounterContent(snapshot);
   const { phase } = snapshot.state;
 
@@ -59,7 +64,7 @@ export function PlayerCounter({ controller }: { controller: PlayerController }):
       role="timer"
       aria-label={accessibilityLabel}
       className="flex-row items-center justify-center gap-2"
-      style={{ height: fontSize }}
+      style={{ height: rowHeight }}
     >
       <Text
         variant="display"
@@ -77,7 +82,7 @@ export function PlayerCounter({ controller }: { controller: PlayerController }):
         {value}
       </Text>
       {unit ? (
-        <Text variant="mainTitle" allowFontScaling={false} className="self-end pb-2 text-secondary">
+        <Text variant="mainTitle" allowFontScaling={false} className="self-end pb-1 text-secondary">
           {unit}
         </Text>
       ) : null}

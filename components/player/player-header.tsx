@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { usePlayerSize } from '@/hooks/player/use-player-size';
 import { getCurrentSet, type PlayerState } from '@/lib/domain/workout/player-state';
 import {
   formatItemPosition,
@@ -29,6 +30,7 @@ export function PlayerHeader({
   onPause,
 }: PlayerHeaderProps): ReactElement {
   const currentSet = getCurrentSet(state);
+  const isCompact = usePlayerSize() === 'compact';
 
   function getSegmentColor(set: WorkoutSet): string {
     if (set === currentSet) return state.phase === 'rest' ? colors.warning : colors.foreground;
@@ -36,7 +38,7 @@ export function PlayerHeader({
   }
 
   return (
-    <View className="gap-2 px-4 pt-2">
+    <View className={isCompact ? 'gap-1.5 px-4 pt-1' : 'gap-2 px-4 pt-2'}>
       <View aria-hidden className="flex-row gap-1">
         {getRoundSets(state).map((set) => (
           <View
@@ -49,7 +51,11 @@ export function PlayerHeader({
       <View className="flex-row items-center gap-2">
         <IconButton icon="close" aria-label="Quit workout" onPress={onQuit} />
         <View className="flex-1 pl-1">
-          <Text variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <Text
+            variant={isCompact ? 'label' : 'rowTitle'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
             {formatItemPosition(state)}
           </Text>
           <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={1.15}>

@@ -25,7 +25,7 @@ import { isCorrectable, SetCorrection } from './set-correction';
 const REST_GLOW = [applyOpacity(colors.warning, 0.24), applyOpacity(colors.warning, 0)] as const;
 
 const SPACING_CLASSES: Record<PlayerSize, string> = {
-  compact: 'pb-2.5 pt-3.5',
+  compact: 'pb-2 pt-3.5',
   regular: 'gap-0.5 pb-3 pt-4',
   tall: 'gap-1.5 pb-4 pt-6',
 };
@@ -66,7 +66,7 @@ export function PlayerPanel({
       <View className={mergeClasses('px-4', SPACING_CLASSES[size])}>
         <ExerciseHeading state={state} history={history} />
         <PlayerCounter controller={controller} />
-        <View className="mb-2.5 min-h-[66px] justify-end gap-1">
+        <View className="mb-2 min-h-[66px] justify-end gap-1">
           {correctableSet ? (
             <>
               <Text variant="meta" numberOfLines={1} className="text-center text-subdued">
