@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { TemplateCard } from '@/components/plan/template-card';
 import { Chip } from '@/components/ui/chip';
@@ -9,9 +9,10 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { LEVEL_LABELS } from '@/constants/labels';
 import { levelColors } from '@/constants/theme';
+import { useActivePlan } from '@/hooks/use-active-plan';
 import { usePremiumAccess } from '@/hooks/use-premium-access';
 import { useStore } from '@/hooks/use-store';
-import { PLAN_TEMPLATES } from '@/lib/catalog/plan-templates';
+import { findPlanTemplate, PLAN_TEMPLATES } from '@/lib/catalog/plan-templates';
 import { isTemplateLocked } from '@/lib/domain/access';
 import { type Level, LEVELS } from '@/lib/domain/exercise';
 import type { PlanTemplate } from '@/lib/domain/plan';
@@ -25,12 +26,15 @@ const GENDER_OPTIONS: { value: Gender; label: string }[] = [
 export function StockPlanSection(): ReactElement {
   const navigation = useNavigation();
   const profile = useStore((state) => state.profile) ?? DEFAULT_PROFILE_ANSWERS;
+  const activeTemplateId = useActivePlan()?.templateId;
   const { isPremium, requirePremium } = usePremiumAccess();
   // Each filter follows the profile until the user changes it.
   const [chosenGender, setChosenGender] = useState<Gender>();
   const [chosenLevel, setChosenLevel] = useState<Level | 'all'>();
   const gender = chosenGender ?? profile.gender;
-  const level = chosenLevel ?? profile.level;
+  // The profile's level alone would offer nothing but the plan that the user already follows.
+  const isProfileTemplateActive = activeTemplateId === findPlanTemplate(gender, profile.level).id;
+  const level = chosenLevel ?? (isProfileTemplateActive ? 'all' : profile.level);
   const templates = PLAN_TEMPLATES.filter(
     (template) => template.gender === gender && (level === 'all' || template.level === level),
   );
@@ -43,21 +47,26 @@ export function StockPlanSection(): ReactElement {
 
   return (
     <View className="gap-2 pt-2">
-      <SectionHeader
-        title="More plans"
-        action={
-          level === 'all'
-            ? undefined
-            : { label: 'All levels', onPress: () => setChosenLevel('all') }
-        }
-      />
+      <SectionHeader title="More plans" />
       <SegmentedControl
         aria-label="Plans for"
         options={GENDER_OPTIONS}
         value={gender}
         onChange={setChosenGender}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        <Chip
+          role="radio"
+          label="All"
+          aria-label="All levels"
+          isSelected={level === 'all'}
+          onPress={() => setChosenLevel('all')}
+        />
         {LEVELS.map((option) => (
           <Chip
             key={option}
@@ -68,7 +77,7 @@ export function StockPlanSection(): ReactElement {
             onPress={() => setChosenLevel(option)}
           />
         ))}
-      </View>
+      </ScrollView>
       {templates.map((template) => (
         <Pressable
           key={template.id}

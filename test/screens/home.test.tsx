@@ -61,6 +61,15 @@ describe('stock plans', () => {
     ]);
   });
 
+  it('include every level while the profile’s own stock plan is active', async () => {
+    await renderApp({
+      profile: buildProfile({ gender: 'female', level: 'intermediate' }),
+      plans: [buildPlan({ source: 'template', templateId: template.id })],
+    });
+
+    expect(screen.getAllByRole('button', { name: /, \w+ plan/ })).toHaveLength(3);
+  });
+
   it('replace the active plan and keep the history', async () => {
     const services = await openPreview();
 
