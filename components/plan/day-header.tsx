@@ -14,6 +14,8 @@ import type { DayTemplate } from '@/lib/domain/plan';
 import { getDayCover, getWholeMinutes } from './day-presentation';
 import { LitCover } from './lit-cover';
 
+const MAX_MUSCLE_TAG_COUNT = 3;
+
 export function DayHeader({ day }: { day: DayTemplate }): ReactElement {
   const { durationSec, kcal } = useWorkoutEstimate(day.items, { isPlanDay: true });
   const exerciseCount = day.items.length;
@@ -26,9 +28,11 @@ export function DayHeader({ day }: { day: DayTemplate }): ReactElement {
             {day.title}
           </Text>
           <View className="flex-row flex-wrap gap-1.5">
-            {rankMuscleGroups(day.items, getExercise).map((group) => (
-              <Tag key={group} label={MUSCLE_GROUP_LABELS[group]} color={muscleColors[group]} />
-            ))}
+            {rankMuscleGroups(day.items, getExercise)
+              .slice(0, MAX_MUSCLE_TAG_COUNT)
+              .map((group) => (
+                <Tag key={group} label={MUSCLE_GROUP_LABELS[group]} color={muscleColors[group]} />
+              ))}
             {day.originalItems && <Tag label="Edited" icon="pencil" color={colors.subdued} />}
           </View>
         </View>
@@ -50,7 +54,7 @@ export function DayHeader({ day }: { day: DayTemplate }): ReactElement {
           icon="fire"
           color={colors.warning}
           value={String(Math.round(kcal))}
-          label="kcal"
+          label="Calories"
         />
       </View>
     </>

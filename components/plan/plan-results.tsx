@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatWeightChange } from '@/components/reports/report-labels';
+import { TotalsTiles } from '@/components/reports/totals-tiles';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useLoadUnit } from '@/hooks/use-load-unit';
+import { useUnits } from '@/hooks/use-units';
 import { getExercise } from '@/lib/catalog/exercises';
 import { convertLoadFromKg, formatLoad } from '@/lib/domain/loads/load-units';
 import type { PlanSummary } from '@/lib/domain/plan-summary';
 import { formatWeight } from '@/lib/domain/units';
-import { TotalsTiles } from '@/components/reports/totals-tiles';
-import { useUnits } from '@/hooks/use-units';
 
 const MAX_LOAD_ROW_COUNT = 5;
 

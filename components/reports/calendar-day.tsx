@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   },
   legendMark: { width: 14, height: 14, borderRadius: 7 },
   legendLabel: { fontFamily: fonts.medium, fontSize: 12, color: colors.secondary },
-  rest: { backgroundColor: applyOpacity(colors.warning, 0.14) },
+  rest: { borderWidth: 1, borderColor: applyOpacity(colors.warning, 0.5) },
   restBadge: { position: 'absolute', top: -3, right: -3 },
   complete: { backgroundColor: colors.accent },
   incomplete: {

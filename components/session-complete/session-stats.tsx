@@ -12,18 +12,18 @@ export function SessionStats({ session }: { session: Session }): ReactElement {
       <StatTile
         icon="clock-outline"
         label="Duration"
+        color={colors.info}
         value={formatClockTime(session.durationSec)}
       />
       <StatTile
         icon="fire"
-        label="kcal"
+        label="Calories"
         color={colors.warning}
         value={String(Math.round(session.kcal))}
       />
       <StatTile
         icon="dumbbell"
         label="Exercises"
-        color={colors.info}
         value={`${session.completedItems}/${session.totalItems}`}
       />
     </View>

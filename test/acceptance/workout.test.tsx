@@ -50,7 +50,7 @@ it('acceptance 5: kcal uses 70 kg when there is no WeightEntry', async () => {
   // 2.8 MET × 70 kg × 180 s / 3600
   const { sessions } = await getStoredData(services);
   expect(sessions[0].kcal).toBeCloseTo(9.8);
-  expect(screen.getByLabelText('kcal: 10')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Calories: 10')).toBeOnTheScreen();
 });
 
 it('acceptance 8: at speed 1.25 a 40 s timed exercise ends in 32 s', async () => {
