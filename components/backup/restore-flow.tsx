@@ -94,6 +94,7 @@ export function RestoreFlow({ renderTrigger }: RestoreFlowProps): ReactElement {
             title="Couldn’t restore"
             message={`${step.cause} Nothing on this phone has changed.`}
             onClose={closeDialog}
+            actions={<Button label="OK" size="medium" onPress={closeDialog} />}
           />
         )
       )}
