@@ -18,7 +18,7 @@ export function VideoNotice({ isLoading, onRetry }: VideoNoticeProps): ReactElem
       className="min-h-11 max-w-full flex-row items-center gap-2 rounded-full border border-border bg-raised pl-3.5"
     >
       {isLoading ? (
-        <ActivityIndicator size="small" color={colors.accent} />
+        <ActivityIndicator aria-hidden size="small" color={colors.accent} />
       ) : (
         <Icon name="cloud-off-outline" size={18} color={colors.warning} />
       )}

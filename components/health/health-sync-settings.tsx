@@ -67,7 +67,9 @@ function HealthQueueRow({ queuedCount }: { queuedCount: number }): ReactElement 
       iconColor={colors.warning}
       title={`${formatCount(queuedCount, 'workout')} waiting to sync`}
       description={`${platformName} didn’t respond. Tap to try again now.`}
-      trailing={isPushing ? <ActivityIndicator color={colors.accent} /> : undefined}
+      trailing={
+        isPushing ? <ActivityIndicator aria-label="Syncing" color={colors.accent} /> : undefined
+      }
       onPress={isPushing ? undefined : handleRetry}
     />
   );

@@ -74,7 +74,11 @@ function UpgradeCard(): ReactElement {
         <SettingsRow
           icon="restore"
           title="Restore purchases"
-          trailing={isRestoring ? <ActivityIndicator color={colors.accent} /> : undefined}
+          trailing={
+            isRestoring ? (
+              <ActivityIndicator aria-label="Restoring" color={colors.accent} />
+            ) : undefined
+          }
           onPress={isRestoring ? undefined : restore}
         >
           {outcome && <Banner {...describeOutcome(outcome, storeName)} />}

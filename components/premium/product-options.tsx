@@ -88,7 +88,7 @@ export function ProductOptionsSkeleton(): ReactElement {
           <Text variant="label" className="text-secondary">
             {PRODUCT_TEXT[id].title}
           </Text>
-          <ActivityIndicator color={colors.secondary} />
+          <ActivityIndicator aria-hidden color={colors.secondary} />
         </View>
       ))}
     </View>

@@ -71,7 +71,7 @@ export function Button({
         className,
       )}
     >
-      {isLoading && <ActivityIndicator color={color} />}
+      {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && <Icon name={icon} size={SIZES[size].iconSize} color={color} />}
       <Text
         variant="rowTitle"

@@ -81,7 +81,10 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
+      // The library would announce the whole sheet as one slider.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + 8}
       containerComponent={SheetContainer}
