@@ -3,6 +3,7 @@ import { Camera, Scene, WebGLRenderer } from 'three';
 import type { CharacterBone, CharacterMesh } from '../character';
 import type { CompiledMotion } from '../compiled-motion';
 import { createPoseEvaluator, type PoseEvaluator } from '../pose/pose-evaluator';
+import { polyfillFinalizationRegistry } from './finalization-registry';
 import { calculateFraming, type CameraAngle, type Framing } from './framing';
 import { createStage, type StageLayers } from './stage';
 import { calculateStageLayout, type Point } from './stage-layout';
@@ -97,11 +98,13 @@ export function createCoachScene(
 }
 
 function createRenderer(gl: WebGL2RenderingContext, backgroundColor: string | null): WebGLRenderer {
-  // expo-gl has no canvas. Given a context, three only reads a size and adds context-loss listeners.
+  polyfillFinalizationRegistry();
+  // expo-gl has no canvas. Given a context, three only needs a size and context-loss listeners.
   const canvas: Partial<HTMLCanvasElement> = {
     width: gl.drawingBufferWidth,
     height: gl.drawingBufferHeight,
     addEventListener: () => undefined,
+    removeEventListener: () => undefined,
   };
   const renderer = new WebGLRenderer({ context: gl, canvas: canvas as HTMLCanvasElement });
   renderer.sortObjects = false;
