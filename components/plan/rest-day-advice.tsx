@@ -24,7 +24,7 @@ export function RestDayAdvice(): ReactElement {
           Rest day
         </Text>
         <Text className="text-center">
-          You get stronger between workouts.{'\n'}Resting keeps your streak.
+          You get stronger between workouts, and resting keeps your streak.
         </Text>
       </View>
       <View className="gap-2">

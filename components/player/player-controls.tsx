@@ -9,9 +9,9 @@ import { type PlayerCommand, REST_EXTENSION_SEC } from '@/lib/domain/workout/pla
 import { getCurrentSet, isPaused, type PlayerState } from '@/lib/domain/workout/player-state';
 
 const SIZE_CLASSES: Record<PlayerSize, { main: string; side: string }> = {
-  compact: { main: 'min-h-[52px]', side: 'h-[52px] w-[52px]' },
-  regular: { main: 'min-h-14', side: 'h-14 w-14' },
-  tall: { main: 'min-h-16', side: 'h-16 w-16' },
+  compact: { main: 'min-h-[52px]', side: 'h-[52px] w-auto min-w-[52px]' },
+  regular: { main: 'min-h-14', side: 'h-14 w-auto min-w-14' },
+  tall: { main: 'min-h-16', side: 'h-16 w-auto min-w-16' },
 };
 
 interface MainControl {
@@ -64,7 +64,7 @@ export function PlayerControls({ state, dispatch }: PlayerControlsProps): ReactE
           variant="outlined"
           size="small"
           haptic="selection"
-          className={`${sideClassName} rounded-full border-warning px-0`}
+          className={`${sideClassName} rounded-full border-warning px-1`}
           onPress={() => dispatch({ type: 'extendRest' })}
         />
       ) : (

@@ -54,6 +54,7 @@ export function PlayerHeader({
           <Text
             variant={isCompact ? 'label' : 'rowTitle'}
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.15}
           >
             {formatItemPosition(state)}

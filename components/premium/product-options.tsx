@@ -62,9 +62,10 @@ export function ProductOptions({
               {period}
             </Text>
             {saving ? (
-              <View className="absolute -top-3 rounded-full bg-accent px-2 py-0.5">
+              <View className="absolute -top-3 rounded-full bg-accent px-1.5 py-0.5">
                 <Text
                   variant="caption"
+                  numberOfLines={1}
                   maxFontSizeMultiplier={1.1}
                   className="font-bold text-inverse"
                 >

@@ -43,7 +43,7 @@ function MetricRow({ metric, session, previousSession }: MetricRowProps): ReactE
     <View
       accessible
       aria-label={`${label}: ${format(value)}${changeText}`}
-      className="flex-row items-center gap-2.5"
+      className="flex-row flex-wrap items-center gap-x-2.5"
     >
       <Text className="min-w-16">{label}</Text>
       {previousValue > 0 && (
@@ -51,7 +51,7 @@ function MetricRow({ metric, session, previousSession }: MetricRowProps): ReactE
           <Tag label={change} color={isHigher ? colors.success : colors.secondary} />
         </View>
       )}
-      <Text variant="cardTitle" isTabular className="flex-1 text-right">
+      <Text variant="cardTitle" isTabular className="grow text-right">
         {format(value)}
       </Text>
     </View>

@@ -48,7 +48,11 @@ export function SettingsRow({
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
       {value ? (
-        <Text variant="bodySmall" className="max-w-[45%] text-right text-secondary">
+        <Text
+          variant="bodySmall"
+          maxFontSizeMultiplier={1.1}
+          className="max-w-[45%] text-right text-secondary"
+        >
           {value}
         </Text>
       ) : null}
