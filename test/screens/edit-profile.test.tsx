@@ -98,7 +98,7 @@ describe('Edit profile', () => {
     });
   });
 
-  it('applies a new limitation to the remaining days of a kept plan', async () => {
+  it('applies a new limitation to the finished and remaining days of a kept plan', async () => {
     const items = [{ exerciseId: 'push-up', reps: 8, rounds: 1 }];
     const services = await openEditProfile({ plans: [buildPlan({ currentDay: 2, items })] });
     await press('Easy on wrists', 'checkbox');
@@ -109,7 +109,7 @@ describe('Edit profile', () => {
     const loadsWrists = days
       .slice(0, 3)
       .map((day) => getExercise(day.items[0].exerciseId).tags.includes('wristLoad'));
-    expect(loadsWrists).toEqual([true, false, false]);
+    expect(loadsWrists).toEqual([false, false, false]);
   });
 
   it('asks before leaving with unsaved edits', async () => {

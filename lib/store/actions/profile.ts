@@ -1,5 +1,4 @@
 import type { Plan } from '@/lib/domain/plan';
-import { mapRemainingDays } from '@/lib/domain/plan-editing';
 import { findActivePlan } from '@/lib/domain/plan-progress';
 import { applyLimitations } from '@/lib/domain/planning/limitations';
 import { DEFAULT_PROFILE_ANSWERS, type Profile, type ProfileAnswers } from '@/lib/domain/profile';
@@ -40,7 +39,7 @@ function saveChangedWeight(context: StoreContext, weightKg: number | null): void
   saveWeightEntry(context, { ...todayEntry, date: today, kg: weightKg });
 }
 
-/** Swaps out the remaining exercises of the active plan that a new limitation excludes. */
+/** Swaps out what a new limitation excludes, also on finished days, which can be repeated. */
 function applyAddedLimitations(context: StoreContext, { limitations }: ProfileAnswers): void {
   const { profile } = context.getState();
   if (limitations.every((tag) => profile?.limitations.includes(tag))) return;
@@ -50,11 +49,9 @@ function applyAddedLimitations(context: StoreContext, { limitations }: ProfileAn
   updateActivePlan(context, (plan) => {
     const focusAreas = plan.source === 'generated' ? profile?.focusAreas : undefined;
     const limitedDays = applyLimitations(plan.days, { ...constraints, focusAreas });
-    return mapRemainingDays(plan, (day) => {
-      const limitedDay = limitedDays[day.dayIndex - 1];
-      // A training day without items could never be completed.
-      return limitedDay.items.length > 0 ? limitedDay : day;
-    });
+    // A training day without items could never be completed.
+    const days = limitedDays.map((day, index) => (day.items.length > 0 ? day : plan.days[index]));
+    return { ...plan, days };
   });
 }
 
