@@ -21,6 +21,10 @@ export async function freezeAnimations(page: Page): Promise<void> {
 
 export async function waitForLayout(page: Page): Promise<void> {
   await page.getByRole('heading').or(page.getByRole('timer')).first().waitFor();
+  // The lower part of a long screen mounts in a background render.
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })),
+  );
   await page.waitForTimeout(SETTLE_DURATION_MS);
   await page.waitForFunction(() =>
     [...document.images].every((image) => {
