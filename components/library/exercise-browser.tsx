@@ -17,6 +17,9 @@ const DATABASE_OPTIONS = [
   { value: 'bodyweight', label: DATABASE_LABELS.bodyweight, icon: 'human-handsup' },
 ] as const;
 
+/** Rows within this many points of the viewport are mounted too, and render again at each keystroke. */
+const DRAW_DISTANCE = 200;
+
 interface ExerciseBrowserProps {
   search: ExerciseSearch;
   /** Visible rows render again whenever this function's identity changes. */
@@ -67,6 +70,7 @@ export function ExerciseBrowser({ search, renderRow }: ExerciseBrowserProps): Re
       <FlashList
         ref={listRef}
         data={exercises}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getExerciseId}
         CellRendererComponent={ListCell}
         renderItem={renderItem}

@@ -21,7 +21,12 @@ export function WorkoutSaved({ sessionId }: { sessionId: string }): ReactElement
 
   return (
     <Screen isScrollable={false} contentClassName="items-center justify-center">
-      <Animated.View entering={ZoomIn.duration(durationsMs.normal)}>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label="Workout ended"
+        entering={ZoomIn.duration(durationsMs.normal)}
+      >
         <IconBadge icon="check-bold" size={112} />
       </Animated.View>
     </Screen>

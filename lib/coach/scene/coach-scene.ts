@@ -57,6 +57,11 @@ export function createCoachScene(
   let prepared: PreparedSubject | undefined;
   let framingKey: string | undefined;
 
+  // three compiles and uploads a mesh at its first draw. Every prop is still visible here, so this
+  // discarded frame keeps that work out of a later change of motion.
+  renderer.render(scene, camera);
+  renderer.clear();
+
   function prepareSubject(subject: CoachSubject): PreparedSubject {
     const { mesh, bones, motion, isMirrored } = subject;
     const layout = calculateStageLayout(motion);

@@ -11,7 +11,8 @@ import {
   writeText,
 } from './stored-value';
 
-const MAX_RECENT_BYTES = 1_000_000;
+// The recent Sessions are validated before Home is shown, and rewritten by every save.
+const MAX_RECENT_BYTES = 400_000;
 // Small enough that validating one archive does not delay a tap.
 const SEGMENT_BYTES = 200_000;
 
