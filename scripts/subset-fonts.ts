@@ -18,8 +18,12 @@ const CODE_POINT_RANGES = {
   arrows: [0x2190, 0x2195],
   minus: [0x2212, 0x2212],
 };
-/** The `name` table's licence description and URL, which the OFL requires a copy to keep. */
-const LICENSE_NAME_IDS = [13, 14];
+const SUBSET_OPTIONS = {
+  // The layout features that are on by default, and tabular numerals.
+  keepFeatures: ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk', 'tnum'],
+  // The licence's description and URL, which the OFL requires a copy to keep.
+  preserveNameIds: [13, 14],
+};
 
 async function writeFontSubsets(): Promise<void> {
   const characters = Object.values(CODE_POINT_RANGES)
@@ -34,7 +38,7 @@ async function writeFontSubsets(): Promise<void> {
     const source = readFileSync(
       path.join(SOURCE_DIRECTORY, family.replace('Inter_', ''), fileName),
     );
-    const subset = await subsetFont(source, characters, { preserveNameIds: LICENSE_NAME_IDS });
+    const subset = await subsetFont(source, characters, SUBSET_OPTIONS);
     writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), subset);
   }
 }
