@@ -42,6 +42,8 @@ it('draws without a DOM or FinalizationRegistry, as on Hermes', () => {
     isMatFramed: true,
     backgroundColor: null,
   });
+  // Creating the scene draws one discarded frame, which uploads the props.
+  drawElements.mockClear();
   scene.drawFrame({ subject, cycleCount: 0, rotationDegrees: 0, width: 300, height: 300 });
 
   // The glow, the mat, the shadows and the body; the props have no index buffer.
