@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { EXERCISES } from '@/lib/catalog/exercises';
 import type { Exercise, ExerciseDatabase } from '@/lib/domain/exercise';
@@ -33,18 +33,18 @@ export function useExerciseSearch(): ExerciseSearch {
     ...CLEARED_FILTERS,
   });
 
-  // The controls respond first; the list follows in an interruptible render.
-  const deferredFilters = useDeferredValue(filters);
+  // Not deferred: FlashList drops layouts while rendering, and throws if a row reports its size
+  // before an interruptible render commits.
   const results = useMemo(() => {
     const otherDatabase: ExerciseDatabase =
-      deferredFilters.database === 'dumbbell' ? 'bodyweight' : 'dumbbell';
-    const otherFilters = { ...deferredFilters, database: otherDatabase };
+      filters.database === 'dumbbell' ? 'bodyweight' : 'dumbbell';
+    const otherFilters = { ...filters, database: otherDatabase };
     return {
-      exercises: searchExercises(index, deferredFilters),
+      exercises: searchExercises(index, filters),
       otherDatabase,
       otherDatabaseCount: searchExercises(index, otherFilters).length,
     };
-  }, [index, deferredFilters]);
+  }, [index, filters]);
 
   return {
     filters,
