@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { colors } from '@/constants/theme';
-
 import { mergeClasses } from './class-names';
-import { IconButton } from './icon-button';
+import { StepButton } from './step-button';
 import { Text } from './text';
 
 interface StepperProps {
@@ -35,14 +33,10 @@ export function Stepper({
     <View
       className={mergeClasses('min-h-12 flex-row items-center rounded-input bg-raised', className)}
     >
-      <IconButton
-        icon="minus"
-        variant="plain"
-        color={colors.accent}
-        aria-label={`Decrease ${label}`}
-        haptic="selection"
-        isDisabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+      <StepButton
+        direction="decrease"
+        label={label}
+        onPress={value <= min ? undefined : () => onChange(Math.max(min, value - step))}
       />
       <Text
         variant="rowTitle"
@@ -53,14 +47,10 @@ export function Stepper({
       >
         {valueText}
       </Text>
-      <IconButton
-        icon="plus"
-        variant="plain"
-        color={colors.accent}
-        aria-label={`Increase ${label}`}
-        haptic="selection"
-        isDisabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+      <StepButton
+        direction="increase"
+        label={label}
+        onPress={value >= max ? undefined : () => onChange(Math.min(max, value + step))}
       />
     </View>
   );

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { colors } from '@/constants/theme';
-
-import { IconButton } from './icon-button';
 import { Pressable } from './pressable';
+import { StepButton } from './step-button';
 import { Text } from './text';
 
 interface ValueStepperProps {
@@ -42,15 +40,7 @@ export function ValueStepper({
 
   return (
     <View className="flex-1 flex-row items-center rounded-input bg-raised">
-      <IconButton
-        icon="minus"
-        variant="plain"
-        color={colors.accent}
-        aria-label={`Decrease ${label}`}
-        haptic="selection"
-        isDisabled={!onDecrease}
-        onPress={() => onDecrease?.()}
-      />
+      <StepButton direction="decrease" label={label} onPress={onDecrease} />
       {onEdit ? (
         <Pressable
           aria-label={accessibilityLabel}
@@ -72,15 +62,7 @@ export function ValueStepper({
           {readout}
         </View>
       )}
-      <IconButton
-        icon="plus"
-        variant="plain"
-        color={colors.accent}
-        aria-label={`Increase ${label}`}
-        haptic="selection"
-        isDisabled={!onIncrease}
-        onPress={() => onIncrease?.()}
-      />
+      <StepButton direction="increase" label={label} onPress={onIncrease} />
     </View>
   );
 }
